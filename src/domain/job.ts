@@ -1,0 +1,14 @@
+/** The handle through which long work reports progress and learns of cancellation. */
+export interface Job {
+  /** Reports `fraction`, from 0 to 1, and yields to the event loop. Rejects with `JobCancelledError`. */
+  reportProgress(fraction: number): Promise<void>;
+}
+
+export class JobCancelledError extends Error {
+  override name = 'JobCancelledError';
+}
+
+/** Returns a job whose progress from 0 to 1 covers `[start, end]` of `job`. */
+export function createSubJob(job: Job, start: number, end: number): Job {
+  return { reportProgress: (fraction) => job.reportProgress(start + fraction * (end - start)) };
+}

@@ -1,0 +1,13 @@
+import { hide } from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance } from 'react-native';
+
+import type { AppWindow } from '@/ports/app-window';
+
+export const phoneAppWindow: AppWindow = {
+  applyTheme(preference, backgroundColor) {
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+    void setBackgroundColorAsync(backgroundColor);
+  },
+  hideSplashScreen: hide,
+};

@@ -1,0 +1,28 @@
+import { printAsync } from 'expo-print';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import type { AppDependencies } from '@/ports/app-dependencies';
+
+import { commonDependencies } from '../common-dependencies';
+import { DATABASE_NAME, openSqliteConnection } from '../sqlite-connection';
+import { phoneAppWindow } from './app-window';
+import { phoneCalendar } from './calendar';
+import { PhoneDateTimeInput } from './date-time-input';
+import { phoneFileExporter, phoneFilePicker } from './files';
+
+/** In points. iOS ignores the document's `@page` margins, and Android ignores these. */
+const PRINT_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+
+export function createDependencies(): AppDependencies {
+  void preventAutoHideAsync();
+  return {
+    ...commonDependencies,
+    openConnection: () => openSqliteConnection(DATABASE_NAME),
+    appWindow: phoneAppWindow,
+    fileExporter: phoneFileExporter,
+    filePicker: phoneFilePicker,
+    printer: { printHtml: (html) => printAsync({ html, margins: PRINT_MARGINS }) },
+    calendar: phoneCalendar,
+    DateTimeInput: PhoneDateTimeInput,
+  };
+}

@@ -1,0 +1,44 @@
+import { getTableColumns, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Job } from '@/domain/job';
+
+import type { Transaction } from './database';
+
+const BATCH_SIZE = 1000;
+
+/**
+ * Inserts `rows` exactly as given, replacing any with the same `id`. Each batch is bound as one JSON
+ * parameter, which crosses to the database's thread far faster than thousands of separate ones.
+ */
+export async function upsertRows(
+  transaction: Transaction,
+  table: SQLiteTable,
+  rows: readonly { id: string }[],
+  job?: Job,
+): Promise<void> {
+  const columns = Object.values(getTableColumns(table));
+  const names = columns.map(({ name }) => `"${name}"`);
+  const insertColumns = sql.raw(
+    `(${names.join()}) select ${names.map((_, index) => `value ->> ${index}`).join()}`,
+  );
+  const assignments = sql.raw(
+    names
+      .filter((name) => name !== '"id"')
+      .map((name) => `${name} = excluded.${name}`)
+      .join(),
+  );
+
+  for (let offset = 0; offset < rows.length; offset += BATCH_SIZE) {
+    const batch = rows.slice(offset, offset + BATCH_SIZE).map((row) =>
+      columns.map((column) => {
+        const value = (row as Record<string, unknown>)[column.name];
+        return value === null ? null : column.mapToDriverValue(value);
+      }),
+    );
+    await transaction.db.run(
+      sql`insert into ${table} ${insertColumns} from json_each(${JSON.stringify(batch)}) where true on conflict (id) do update set ${assignments}`,
+    );
+    await job?.reportProgress((offset + batch.length) / rows.length);
+  }
+}

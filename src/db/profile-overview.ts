@@ -1,0 +1,38 @@
+import { and, gt, gte } from 'drizzle-orm';
+
+import { EPISODE_GAP_MS } from '@/domain/illness-episode';
+import { needsAttention, type MedicationStatus } from '@/domain/medication-status';
+import { getMinimumFeverC, type FeverRule, type TemperatureEntry } from '@/domain/temperature';
+
+import type { QueryRunner } from './database';
+import { listActiveMedicationStatuses, type DoseQueryContext } from './dose-queries';
+import { temperatureRepository } from './repositories';
+import { temperatureEntries } from './schema';
+
+export interface ProfileOverview {
+  /** The two latest readings, newest first. */
+  readings: TemperatureEntry[];
+  /** Whether any reading of the last 48 hours was a fever. */
+  hasRecentFever: boolean;
+  statuses: MedicationStatus[];
+  /** Whether the profile has a recent fever, a running countdown or a dose due. */
+  isWatched: boolean;
+}
+
+export async function loadProfileOverview(
+  db: QueryRunner,
+  context: DoseQueryContext & { settings: FeverRule },
+): Promise<ProfileOverview> {
+  const { profileId, now, settings } = context;
+  const isRecentFever = and(
+    gt(temperatureEntries.takenAt, now - EPISODE_GAP_MS),
+    gte(temperatureEntries.valueC, getMinimumFeverC(settings)),
+  );
+  const [readings, recentFevers, statuses] = await Promise.all([
+    temperatureRepository.listLatest(db, profileId, 2),
+    temperatureRepository.listLatest(db, profileId, 1, isRecentFever),
+    listActiveMedicationStatuses(db, context),
+  ]);
+  const hasRecentFever = recentFevers.length > 0;
+  return { readings, hasRecentFever, statuses, isWatched: hasRecentFever || statuses.some(needsAttention) };
+}

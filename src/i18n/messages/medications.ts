@@ -1,0 +1,58 @@
+import { formatCount } from './units';
+
+export const medicationMessages = {
+  title: 'Medications',
+  edit: 'Edit',
+  editTitle: 'Edit medication',
+  emptyTitle: 'No medications yet',
+  empty:
+    'Copy the dose and the interval from the label once. From then on, the app shows when the next dose is safe.',
+  addFirst: 'Add one from its label',
+  archived: 'Archived',
+  name: 'Name',
+  requiredName: 'Enter the name on the label.',
+  type: 'Type',
+  doseAmount: 'Dose amount',
+  doseUnit: 'Dose unit',
+  requiredUnit: 'Enter the unit on the label.',
+  ingredients: 'Active ingredients',
+  ingredientsHint:
+    'Separate them with commas. Doses of all medications that share an ingredient are counted together.',
+  mode: 'How it is given',
+  modes: { asNeeded: 'As needed', scheduled: 'Scheduled' },
+  interval: 'Minimum interval',
+  hours: 'hours',
+  intervalTooLong: (maxHours: number): string =>
+    `The interval can be at most ${maxHours} hours. For a medicine given less often, use a schedule.`,
+  useSchedule: 'Schedule this medication',
+  limit: 'Maximum doses in 24 h',
+  loosenTitle: 'Loosen this rule during a countdown?',
+  loosenMessage:
+    'This change could show the next dose as safe sooner. Make it only if the label or a clinician says so.',
+  loosenConfirm: 'Change the rule',
+  intervalRule: (interval: string): string => `At least ${interval} apart`,
+  limitRule: (limit: number): string => `At most ${limit} in 24 h`,
+
+  times: 'Times of day',
+  timeNumber: (number: number): string => `Time ${number}`,
+  addTime: 'Add a time',
+  removeTime: (number: number): string => `Remove time ${number}`,
+  requiredTimes: 'Choose each time of day.',
+  repeatedTimes: 'Two of these times are the same.',
+  repeat: 'Repeat',
+  repeats: { daily: 'Every day', weekdays: 'On chosen weekdays', interval: 'Every few days' },
+  weekdays: 'Weekdays',
+  requiredWeekdays: 'Choose at least one weekday.',
+  intervalDays: 'Every',
+  everyDays: (dayCount: number): string => `Every ${formatCount(dayCount, 'day')}`,
+  startDate: 'Start date',
+  firstTime: 'First dose at',
+  end: 'Ends',
+  ends: { never: 'No end', days: 'After some days', doses: 'After some doses' },
+  courseLength: 'Course length',
+  courseUnits: { days: 'days', doses: 'doses' },
+  windowLead: 'Counts as on time from',
+  minutesBefore: 'minutes before',
+  windowLeadTooLong: (gapMinutes: number): string =>
+    `Use less than ${gapMinutes} minutes, the shortest gap between two doses.`,
+};

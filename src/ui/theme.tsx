@@ -1,0 +1,67 @@
+import { createTamagui, TamaguiProvider } from '@tamagui/core';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
+
+import { PALETTES, type AccentColor, type Colors, type ColorScheme } from './palette';
+
+const ColorSchemeContext = createContext<ColorScheme>('light');
+
+/** The colour of primary buttons and selected choices: the colour of the screen's profile, if it has one. */
+export const AccentContext = createContext<AccentColor | 'ink'>('ink');
+
+function toTamaguiTheme({ ground, ink, surface, rule, scrim }: Colors): Record<string, string> {
+  return { background: ground, color: ink, surface, rule, scrim };
+}
+
+const tamaguiConfig = createTamagui({
+  themes: { light: toTamaguiTheme(PALETTES.light), dark: toTamaguiTheme(PALETTES.dark) },
+  settings: { disableSSR: true },
+});
+
+export function ThemeProvider({
+  scheme,
+  children,
+}: {
+  scheme: ColorScheme;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <TamaguiProvider config={tamaguiConfig} defaultTheme={scheme}>
+      <ColorSchemeContext value={scheme}>{children}</ColorSchemeContext>
+    </TamaguiProvider>
+  );
+}
+
+export function useThemeScheme(): ColorScheme {
+  return use(ColorSchemeContext);
+}
+
+export function useColors(): Colors {
+  return PALETTES[useThemeScheme()];
+}
+
+/** Returns a hook for a style sheet that is created once per colour scheme. */
+export function createStyles<Name extends string>(
+  defineStyles: (colors: Colors) => Record<Name, TextStyle>,
+): () => Record<Name, TextStyle> {
+  const sheets: Partial<Record<ColorScheme, Record<Name, TextStyle>>> = {};
+  const getSheet = (scheme: ColorScheme): Record<Name, TextStyle> =>
+    (sheets[scheme] ??= StyleSheet.create(defineStyles(PALETTES[scheme])));
+  return function useStyles() {
+    return getSheet(useThemeScheme());
+  };
+}
+
+/** Maps each value of `record`, keeping its keys. */
+export function mapRecord<Key extends string, Value, Result>(
+  record: Record<Key, Value>,
+  mapValue: (value: Value, key: Key) => Result,
+): Record<Key, Result> {
+  const entries = Object.entries<Value>(record).map(([key, value]) => [key, mapValue(value, key as Key)]);
+  return Object.fromEntries(entries) as Record<Key, Result>;
+}
+
+export const useTextColors = createStyles((colors) => mapRecord(colors, (color) => ({ color })));
+export const useFillColors = createStyles((colors) =>
+  mapRecord(colors, (color) => ({ backgroundColor: color, borderColor: color })),
+);

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Profile } from '@/domain/profile';
+import { homeMessages } from '@/i18n/messages/home';
+import { illnessMessages } from '@/i18n/messages/illness';
+import { Avatar } from '@/ui/avatar';
+import { IconButton } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { createLazyComponent } from '@/ui/lazy-module';
+import { Text } from '@/ui/text';
+import { SPACE } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+const ProfileSwitcherSheet = createLazyComponent(
+  () => import('./profile-switcher-sheet'),
+  'ProfileSwitcherSheet',
+);
+
+const styles = StyleSheet.create({
+  heading: { flex: 1, minWidth: 0 },
+  switcher: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  actions: { flexDirection: 'row', marginRight: -SPACE.md },
+});
+
+export const HomeHeader = memo(function HomeHeader({ profile }: { profile: Profile }): ReactElement {
+  const [isSwitching, setSwitching] = useState(false);
+  return (
+    <>
+      <View role="heading" style={styles.heading}>
+        <Touchable
+          aria-label={homeMessages.switcherLabel(profile.name)}
+          style={styles.switcher}
+          onPress={() => setSwitching(true)}
+        >
+          <Avatar owner={profile} />
+          <Text variant="value" numberOfLines={1}>
+            {profile.name}
+          </Text>
+          <Icon glyph={ChevronDown} />
+        </Touchable>
+      </View>
+      <View style={styles.actions}>
+        <IconButton
+          icon={Users}
+          label={illnessMessages.household}
+          onPress={() => router.navigate('/household')}
+        />
+        <IconButton
+          icon={Settings}
+          label={homeMessages.settings}
+          onPress={() => router.navigate('/settings')}
+        />
+      </View>
+      {isSwitching && <ProfileSwitcherSheet activeProfile={profile} onDismiss={() => setSwitching(false)} />}
+    </>
+  );
+});

@@ -1,0 +1,1 @@
+export { TrackerListRoute as default } from '@/tracker/tracker-routes';

@@ -1,0 +1,1 @@
+export { NewEntryRoute as default } from '@/tracker/tracker-routes';

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { NewerDatabaseError } from '@/db/errors';
+import { commonMessages } from '@/i18n/messages/common';
+import { startupMessages } from '@/i18n/messages/startup';
+import { DatabaseLockedError, InsecureOriginError } from '@/ports/database-connection';
+import { MessageScreen } from '@/ui/message-screen';
+
+function describeStartupError(error: unknown): { title: string; message: string } {
+  if (error instanceof DatabaseLockedError) return startupMessages.locked;
+  if (error instanceof NewerDatabaseError) return startupMessages.newer;
+  return error instanceof InsecureOriginError ? startupMessages.insecure : startupMessages.failed;
+}
+
+export function StartupErrorScreen({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
+  return (
+    <MessageScreen
+      {...describeStartupError(error)}
+      action={{ label: commonMessages.tryAgain, onPress: onRetry }}
+    />
+  );
+}

@@ -21,6 +21,11 @@ export interface ChartLabel {
   label: string;
 }
 
+export interface ChartMarker extends ChartLabel {
+  /** Shown while the marker is selected. */
+  description: string;
+}
+
 export interface ChartProps {
   /** The text that stands in for the drawing in a screen reader. */
   summary: string;
@@ -38,8 +43,8 @@ export interface ChartProps {
   maxGap?: number;
   /** With the `danger` tone, points at or above the line are drawn in red. */
   referenceLine?: { y: number; label: string; tone: 'danger' | 'success' };
-  /** Events on the x axis, such as doses. Markers with the same `label` share a symbol in the legend. */
-  markers?: readonly (ChartLabel & { description: string })[];
+  /** Events on the x axis, such as doses. Markers with the same `label` share a labelled lane. */
+  markers?: readonly ChartMarker[];
   listXTicks(visibleDomain: NumberRange, maxCount: number): ChartLabel[];
   formatY(y: number): string;
   /** The exact value of a selected point, with its time. */

@@ -1,8 +1,34 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Caption } from '../text';
+import { chartMessages } from '@/i18n/messages/chart';
+
+import { Column } from '../layout';
+import { Caption, Text } from '../text';
+import { ValueStepper, ViewportControls } from './chart-controls';
+import { ChartLegend } from './chart-legend';
 import type { ChartProps } from './chart-props';
+import { PlotFrame } from './plot-frame';
+import { useChartState } from './use-chart-state';
 
-export function Chart({ summary }: ChartProps): ReactElement {
-  return <Caption>{summary}</Caption>;
+/** Renders at its final height at once. The drawing follows when the chart engine has loaded. */
+export function Chart(chart: ChartProps): ReactElement {
+  const state = useChartState(chart);
+  const [hasEngineFailed, setHasEngineFailed] = useState(false);
+  return (
+    <Column gap="xs">
+      {hasEngineFailed ? (
+        <>
+          <Text>{chart.summary}</Text>
+          <Caption>{chartMessages.unavailable}</Caption>
+        </>
+      ) : (
+        <Column>
+          <ViewportControls chart={chart} state={state} />
+          <PlotFrame chart={chart} state={state} onError={() => setHasEngineFailed(true)} />
+          {chart.series.length > 1 && <ChartLegend series={state.model.series} accent={chart.accent} />}
+        </Column>
+      )}
+      <ValueStepper chart={chart} state={state} hint={hasEngineFailed ? undefined : chartMessages.hint} />
+    </Column>
+  );
 }

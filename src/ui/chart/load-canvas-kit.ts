@@ -1,0 +1,8 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import canvasKitWasm from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+import { Asset } from 'expo-asset';
+
+/** Loads Skia's WebAssembly build, a bundled asset, from the app's own origin. */
+export function loadCanvasKit(): Promise<void> {
+  return LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitWasm).uri });
+}

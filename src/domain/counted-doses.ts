@@ -1,5 +1,7 @@
 import type { ConflictingDose, DoseRecord, SharedIngredient } from './dose';
-import { getMedicationKeys, getMinimumIntervalMs, type MedicationRule } from './medication';
+import { findMaximumBy } from './math';
+import { getDailyLimit, getMedicationKeys, getMinimumIntervalMs, type MedicationRule } from './medication';
+import { normalizeText } from './text';
 import { DAY_MS, floorToMinute, type Instant } from './time';
 
 /** A logged dose that counts against a candidate, with `givenAt` truncated to its minute. */
@@ -7,6 +9,8 @@ export interface CountedDose extends DoseRecord {
   medication: MedicationRule;
   /** The longer of its own medication's interval and the candidate's. */
   intervalMs: number;
+  /** The lower of its own medication's daily limit and the candidate's. */
+  dailyLimit: number;
   /** The key that its medication shares with the candidate's, as the user typed it. */
   ingredient: string;
 }
@@ -22,13 +26,18 @@ export function groupDosesByKey(
       .filter((other) => getMedicationKeys(other).has(key))
       .flatMap((other) => {
         const intervalMs = Math.max(getMinimumIntervalMs(medication), getMinimumIntervalMs(other));
+        const dailyLimit = Math.min(getDailyLimit(medication), getDailyLimit(other));
         return doses
           .filter((dose) => dose.medicationId === other.id)
-          .map((dose) => ({
-            ...dose,
-            givenAt: floorToMinute(dose.givenAt),
+          .map(({ id, medicationId, givenAt, amount, unit }) => ({
+            id,
+            medicationId,
+            givenAt: floorToMinute(givenAt),
+            amount,
+            unit,
             medication: other,
             intervalMs,
+            dailyLimit,
             ingredient,
           }));
       })
@@ -50,20 +59,25 @@ export function getDailyWindow(
   endAt: Instant,
 ): DailyWindow {
   const doses = group.filter(({ givenAt }) => givenAt > endAt - DAY_MS && givenAt <= endAt);
-  const rules = [medication, ...doses.map((dose) => dose.medication)];
-  return { doses, limit: Math.min(...rules.map((rule) => rule.maxDosesPer24h ?? Infinity)) };
+  return { doses, limit: Math.min(getDailyLimit(medication), ...doses.map((dose) => dose.dailyLimit)) };
+}
+
+/** Returns the window with the least room for further doses. */
+export function findFullestWindow(windows: readonly DailyWindow[]): DailyWindow | undefined {
+  return findMaximumBy(windows, ({ doses, limit }) => doses.length - limit);
 }
 
 /** Amounts are not comparable if the medication's unit has changed since the dose was logged. */
-export function hasMedicationUnit(dose: DoseRecord, medication: MedicationRule): boolean {
-  return dose.unit === undefined || dose.unit === medication.doseUnit;
+export function hasMedicationUnit({ unit }: DoseRecord, { doseUnit }: MedicationRule): boolean {
+  return unit === undefined || doseUnit === undefined || normalizeText(unit) === normalizeText(doseUnit);
 }
 
-export function toConflictingDose(dose: CountedDose): ConflictingDose {
-  const { id, givenAt, amount, medication } = dose;
+/** Returns `{ partialDose }` if `dose` is smaller than its medication's saved dose, else `{}`. */
+export function describePartialDose(dose: CountedDose): Pick<ConflictingDose, 'partialDose'> {
+  const { amount, medication } = dose;
   return amount < medication.doseAmount && hasMedicationUnit(dose, medication)
-    ? { id, givenAt, partialDose: { amount, savedAmount: medication.doseAmount, unit: medication.doseUnit } }
-    : { id, givenAt };
+    ? { partialDose: { amount, savedAmount: medication.doseAmount, unit: medication.doseUnit } }
+    : {};
 }
 
 /** Returns `{ shared }` if any of `doses` belongs to a medication other than `medication`, else `{}`. */

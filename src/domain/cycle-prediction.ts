@@ -13,10 +13,12 @@ function sortPeriods(periods: readonly Period[]): Period[] {
   return [...periods].sort((left, right) => countDaysBetween(right.startDate, left.startDate));
 }
 
+/** Merging two devices' records can leave two periods with one start date, which form no gap. */
 function listGaps(sortedPeriods: readonly Period[]): number[] {
-  return sortedPeriods.flatMap((period, index) => {
-    const next = sortedPeriods[index + 1];
-    return next ? [countDaysBetween(period.startDate, next.startDate)] : [];
+  const startDates = [...new Set(sortedPeriods.map(({ startDate }) => startDate))];
+  return startDates.flatMap((startDate, index) => {
+    const nextDate = startDates[index + 1];
+    return nextDate ? [countDaysBetween(startDate, nextDate)] : [];
   });
 }
 

@@ -1,17 +1,23 @@
 import {
+  describePartialDose,
   describeSharedIngredient,
+  findFullestWindow,
   getDailyWindow,
   groupDosesByKey,
   hasMedicationUnit,
-  toConflictingDose,
   type CountedDose,
-  type DailyWindow,
 } from './counted-doses';
 import type { DoseRecord, DoseViolation } from './dose';
+import {
+  findNextSafeTime,
+  listConflictingDoses,
+  listIntervalConflicts,
+  listLimitConflicts,
+} from './dose-conflicts';
 import { findMaximumBy } from './math';
 import type { MedicationRule } from './medication';
 import { findSlotWindow } from './medication-schedule';
-import { DAY_MS, floorToMinute, isFutureInstant, type Instant } from './time';
+import { containsInstant, floorToMinute, isFutureInstant, type Instant } from './time';
 
 export interface DoseSafetyInput {
   candidate: DoseRecord;
@@ -28,48 +34,8 @@ export interface DoseSafetyResult {
   violations: DoseViolation[];
   /** The first whole minute, at or after the candidate's, that violates neither an interval nor a limit. */
   nextSafeAt: Instant;
-}
-
-function listIntervalConflicts(doses: readonly CountedDose[], instant: Instant): CountedDose[] {
-  return doses.filter((dose) => Math.abs(instant - dose.givenAt) < dose.intervalMs);
-}
-
-/**
- * Lists the 24-hour windows containing `instant` that have no room for another dose. A window gains a dose
- * or a lower limit only where its end reaches a dose, so only those ends and `instant` need checking.
- */
-function listFullWindows(
-  medication: MedicationRule,
-  groups: readonly CountedDose[][],
-  instant: Instant,
-): DailyWindow[] {
-  return groups
-    .flatMap((group) => {
-      const nearbyDoses = group.filter((dose) => Math.abs(instant - dose.givenAt) < DAY_MS);
-      const windowEnds = new Set(nearbyDoses.map((dose) => Math.max(instant, dose.givenAt)));
-      return [...windowEnds].map((endAt) => getDailyWindow(medication, nearbyDoses, endAt));
-    })
-    .filter((window) => window.doses.length >= window.limit);
-}
-
-/** Advances from `startAt` to the end of each conflict until an instant has none. */
-function findNextSafeTime(
-  medication: MedicationRule,
-  groups: readonly CountedDose[][],
-  startAt: Instant,
-): Instant {
-  const doses = groups.flat();
-  let instant = startAt;
-  for (;;) {
-    const conflictEnds = [
-      ...listIntervalConflicts(doses, instant).map((dose) => dose.givenAt + dose.intervalMs),
-      ...listFullWindows(medication, groups, instant).map(
-        (window) => (window.doses[0] as CountedDose).givenAt + DAY_MS,
-      ),
-    ];
-    if (conflictEnds.length === 0) return instant;
-    instant = Math.max(...conflictEnds);
-  }
+  /** With `duplicateScheduledDose`, when the next window opens. This can be later than `nextSafeAt`. */
+  nextWindowAt?: Instant;
 }
 
 /** Checks `candidate` against the logged doses that share a key with it. See docs/dose-check.md. */
@@ -90,24 +56,34 @@ export function checkDoseSafety({
     doses.filter(({ id }) => id !== candidate.id),
   );
   const countedDoses = groups.flat();
+  const intervalConflicts = listIntervalConflicts(countedDoses);
+  const closeDoses = listConflictingDoses(intervalConflicts, instant);
+  const slotWindow = medication.schedule && findSlotWindow(medication.schedule, instant, timeZone);
+  const slotDoses = countedDoses.filter(({ givenAt }) => slotWindow && containsInstant(slotWindow, givenAt));
+  const isSoleConflict = new Set([...closeDoses, ...slotDoses].map(({ id }) => id)).size === 1;
+
   const findNearestDose = (conflicts: CountedDose[]): CountedDose | undefined =>
     findMaximumBy(conflicts, (dose) => -Math.abs(instant - dose.givenAt));
   const describeConflict = (dose: CountedDose): Omit<Extract<DoseViolation, { dose: unknown }>, 'code'> => ({
-    dose: toConflictingDose(dose),
+    // Beside another conflicting dose, "2.5 of 5 mL given" would understate the total.
+    dose: { id: dose.id, givenAt: dose.givenAt, ...(isSoleConflict && describePartialDose(dose)) },
     ...describeSharedIngredient(medication, [dose]),
   });
   const violations: DoseViolation[] = [];
 
-  const intervalConflicts = listIntervalConflicts(countedDoses, instant);
-  const previousDose = findNearestDose(intervalConflicts.filter((dose) => dose.givenAt <= instant));
+  const previousDose = findNearestDose(closeDoses.filter((dose) => dose.givenAt <= instant));
   if (previousDose)
     violations.push({ code: 'previousDoseWithinInterval', ...describeConflict(previousDose) });
-  const nextDose = findNearestDose(intervalConflicts.filter((dose) => dose.givenAt > instant));
+  const nextDose = findNearestDose(closeDoses.filter((dose) => dose.givenAt > instant));
   if (nextDose) violations.push({ code: 'nextDoseWithinInterval', ...describeConflict(nextDose) });
 
-  const fullWindow = findMaximumBy(
-    listFullWindows(medication, groups, instant),
-    (window) => window.doses.length - window.limit,
+  const limitedGroups = groups.map((group) => ({ group, conflicts: listLimitConflicts(group) }));
+  const fullWindow = findFullestWindow(
+    limitedGroups.flatMap(({ group, conflicts }) =>
+      listConflictingDoses(conflicts, instant).map(({ givenAt }) =>
+        getDailyWindow(medication, group, Math.max(instant, givenAt)),
+      ),
+    ),
   );
   if (fullWindow) {
     violations.push({
@@ -118,14 +94,13 @@ export function checkDoseSafety({
     });
   }
 
-  const slotWindow = medication.schedule && findSlotWindow(medication.schedule, instant, timeZone);
-  if (slotWindow) {
-    const { startAt, endAt, dueAt } = slotWindow;
-    const duplicate = findNearestDose(
-      countedDoses.filter(({ givenAt }) => givenAt >= startAt && givenAt < endAt),
-    );
-    if (duplicate) violations.push({ code: 'duplicateScheduledDose', dueAt, ...describeConflict(duplicate) });
-  }
+  const duplicate = slotWindow && findNearestDose(slotDoses);
+  if (duplicate)
+    violations.push({
+      code: 'duplicateScheduledDose',
+      dueAt: slotWindow.dueAt,
+      ...describeConflict(duplicate),
+    });
 
   if (candidate.amount > medication.doseAmount && hasMedicationUnit(candidate, medication)) {
     const { doseAmount: savedAmount, doseUnit: unit } = medication;
@@ -135,5 +110,7 @@ export function checkDoseSafety({
   if (countedDoses.some((dose) => isFutureInstant(dose.givenAt, now)))
     violations.push({ code: 'futureDoseTimestamp' });
 
-  return { violations, nextSafeAt: findNextSafeTime(medication, groups, instant) };
+  const limitConflicts = limitedGroups.flatMap(({ conflicts }) => conflicts);
+  const nextSafeAt = findNextSafeTime([...intervalConflicts, ...limitConflicts], instant);
+  return { violations, nextSafeAt, ...(duplicate && { nextWindowAt: slotWindow.endAt }) };
 }

@@ -22,7 +22,7 @@ export interface MedicationSchedule {
   weekdays?: number[];
   /** Defaults to 1. */
   intervalDays?: number;
-  /** The course's length in days, counted from the first dose. Excludes `doseCount`. */
+  /** The course's length in days. Slots before `firstTime` move to its end. Excludes `doseCount`. */
   dayCount?: number;
   doseCount?: number;
   /** How long before a scheduled time its window opens. Defaults to 60. */
@@ -45,10 +45,10 @@ interface SchedulePattern {
 }
 
 export function getSchedulePattern(schedule: MedicationSchedule): SchedulePattern {
-  const { weekdays, startDate, firstTime = '00:00' } = schedule;
+  const { weekdays, startDate, firstTime = '' } = schedule;
   const times = [...new Set(schedule.times)].sort();
   const dayOffsets = weekdays
-    ? weekdays.map((weekday) => (weekday - getWeekday(startDate) + 7) % 7).sort()
+    ? [...new Set(weekdays)].map((weekday) => (weekday - getWeekday(startDate) + 7) % 7).sort()
     : [0];
   return {
     cycleDays: weekdays ? 7 : (schedule.intervalDays ?? 1),

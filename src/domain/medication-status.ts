@@ -1,4 +1,9 @@
-import { describeSharedIngredient, getDailyWindow, groupDosesByKey } from './counted-doses';
+import {
+  describeSharedIngredient,
+  findFullestWindow,
+  getDailyWindow,
+  groupDosesByKey,
+} from './counted-doses';
 import type { DoseRecord, SharedIngredient } from './dose';
 import { checkDoseSafety } from './dose-safety';
 import { findMaximumBy } from './math';
@@ -46,7 +51,11 @@ export function getMedicationStatus(input: MedicationStatusInput): MedicationSta
     givenAt: checkedAt,
     amount: medication.doseAmount,
   };
-  const { violations, nextSafeAt } = checkDoseSafety({ candidate, medications, doses, now, timeZone });
+  const {
+    violations,
+    nextSafeAt,
+    nextWindowAt = checkedAt,
+  } = checkDoseSafety({ candidate, medications, doses, now, timeZone });
   const status: MedicationStatus = {
     medication,
     checkedAt,
@@ -62,7 +71,7 @@ export function getMedicationStatus(input: MedicationStatusInput): MedicationSta
   const limitedWindows = groups
     .map((group) => getDailyWindow(medication, group, checkedAt))
     .filter(({ limit }) => limit < Infinity);
-  const window = findMaximumBy(limitedWindows, ({ doses: windowDoses, limit }) => windowDoses.length - limit);
+  const window = findFullestWindow(limitedWindows);
   if (window) status.dailyUsage = { doseCount: window.doses.length, limit: window.limit };
 
   const { schedule } = medication;
@@ -71,13 +80,11 @@ export function getMedicationStatus(input: MedicationStatusInput): MedicationSta
     const ownDoses = groups
       .flat()
       .filter((dose) => normalizeText(dose.medication.name) === normalizeText(medication.name));
-    const isWindowUsed = violations.some(({ code }) => code === 'duplicateScheduledDose');
-    const usedWindow = isWindowUsed ? findSlotWindow(schedule, checkedAt, timeZone) : undefined;
     status.schedule = getScheduleStatus({
       schedule,
-      doseTimes: ownDoses.map((dose) => dose.givenAt),
+      doseTimes: [...new Set(ownDoses.map((dose) => dose.givenAt))].sort((left, right) => left - right),
       trackedSince: medication.createdAt,
-      nextSafeAt: Math.max(nextSafeAt, usedWindow?.endAt ?? nextSafeAt),
+      nextSafeAt: Math.max(nextSafeAt, nextWindowAt),
       now: checkedAt,
       timeZone,
     });
@@ -111,15 +118,17 @@ export function getRelevantDoseRange(
   timeZone: string,
 ): TimeRange {
   const marginMs = Math.max(DAY_MS, ...medications.map(getMinimumIntervalMs));
-  let startAt = floorToMinute(range.startAt) - marginMs;
-  let endAt = range.endAt + marginMs;
+  let startAt = floorToMinute(range.startAt);
+  let { endAt } = range;
   for (const { schedule } of medications) {
-    const window = schedule && findSlotWindow(schedule, range.startAt, timeZone);
-    if (!schedule || !window) continue;
-    startAt = Math.min(startAt, getSlotWindow(schedule, Math.max(0, window.slotIndex - 1), timeZone).startAt);
-    endAt = Math.max(endAt, window.endAt);
+    if (!schedule) continue;
+    const firstWindow = findSlotWindow(schedule, range.startAt, timeZone);
+    // Whether the previous dose was missed can depend on a dose given early, in the window before its own.
+    const slotIndex = Math.max(0, (firstWindow?.slotIndex ?? 0) - 2);
+    startAt = Math.min(startAt, getSlotWindow(schedule, slotIndex, timeZone).startAt);
+    endAt = Math.max(endAt, findSlotWindow(schedule, range.endAt, timeZone)?.endAt ?? endAt);
   }
-  return { startAt, endAt };
+  return { startAt: startAt - marginMs, endAt: endAt + marginMs };
 }
 
 /**

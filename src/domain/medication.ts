@@ -53,13 +53,17 @@ export function getMinimumIntervalMs({ minIntervalHours, schedule }: MedicationR
   return ceilToMinute(Math.max(labelIntervalMs, schedule ? getScheduleIntervalMs(schedule) : 0));
 }
 
+export function getDailyLimit({ maxDosesPer24h }: MedicationRule): number {
+  return maxDosesPer24h ?? Infinity;
+}
+
 /** Whether `next` has a shorter interval, a higher or no limit, or lacks an ingredient of `previous`. */
 export function isRuleLoosened(previous: MedicationRule, next: MedicationRule): boolean {
   const nextKeys = getMedicationKeys(next);
   const previousIngredientKeys = [...getMedicationKeys({ ...previous, name: '' }).keys()];
   return (
     getMinimumIntervalMs(next) < getMinimumIntervalMs(previous) ||
-    (next.maxDosesPer24h ?? Infinity) > (previous.maxDosesPer24h ?? Infinity) ||
+    getDailyLimit(next) > getDailyLimit(previous) ||
     previousIngredientKeys.some((key) => !nextKeys.has(key))
   );
 }

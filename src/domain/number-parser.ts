@@ -46,12 +46,12 @@ function listInterpretations(text: string, isIntegerField: boolean, decimalSepar
  * and ambiguous if both are, unless `decimalSeparator` declares that separator a decimal mark.
  */
 export function parseNumber(text: string, rule: NumberRule, decimalSeparator?: '.' | ','): NumberParseResult {
-  const trimmedText = text.trim();
+  if (text.trim().length > MAX_TEXT_LENGTH) return { status: 'malformed' };
+  const trimmedText = normalizeDigits(text).trim();
   if (trimmedText === '') return { status: 'empty' };
-  if (trimmedText.length > MAX_TEXT_LENGTH) return { status: 'malformed' };
 
   // Only separators are NFKC-normalized: applied to the whole text, it would turn "5²" into "52".
-  const normalizedText = normalizeDigits(trimmedText).replace(/[\s．，]/g, (mark) => mark.normalize('NFKC'));
+  const normalizedText = trimmedText.replace(/[\s．，]/g, (mark) => mark.normalize('NFKC'));
   const unsignedText = normalizedText.replace(/^[-−]/, '');
   const sign = unsignedText === normalizedText ? 1 : -1;
   const values = listInterpretations(unsignedText, rule.maxDecimals === 0, decimalSeparator).map(

@@ -7,7 +7,7 @@ import {
   type MedicationSchedule,
   type SlotWindow,
 } from './medication-schedule';
-import type { Instant } from './time';
+import { containsInstant, type Instant } from './time';
 
 export interface ScheduleStatus {
   /** The state of the window that contains the current time. */
@@ -24,7 +24,7 @@ export interface ScheduleStatus {
 
 interface ScheduleStatusInput {
   schedule: MedicationSchedule;
-  /** The times of the medication's doses, from the previous window on. */
+  /** The distinct times of the medication's doses, in ascending order. */
   doseTimes: readonly Instant[];
   /** A dose that was overdue before this instant, when the medication was added, is not reported as missed. */
   trackedSince: Instant;
@@ -33,20 +33,49 @@ interface ScheduleStatusInput {
   timeZone: string;
 }
 
+/**
+ * Finds a dose that was given for `slot` before its window opened, so that the slot does not ask for another.
+ * A dose that no other slot accounts for qualifies within the schedule's interval of `dueAt`, and any other
+ * dose within half of that.
+ */
+function findEarlyDoseTime(
+  { schedule, doseTimes, timeZone }: ScheduleStatusInput,
+  slot: SlotWindow,
+): Instant | undefined {
+  const intervalMs = getScheduleIntervalMs(schedule);
+  const previousWindow = findSlotWindow(schedule, slot.startAt - 1, timeZone);
+  const accountedIndex = doseTimes.findIndex(
+    (time) => previousWindow && containsInstant(previousWindow, time),
+  );
+  return doseTimes.findLast(
+    (time, index) =>
+      time < slot.startAt && slot.dueAt - time < (index === accountedIndex ? intervalMs / 2 : intervalMs),
+  );
+}
+
+/** Returns the window that contains `now`, or the next one if its dose was given early. */
+function getCurrentWindow(input: ScheduleStatusInput): SlotWindow {
+  const { schedule, now, timeZone } = input;
+  const window = findSlotWindow(schedule, now, timeZone) ?? getSlotWindow(schedule, 0, timeZone);
+  const nextWindow = getSlotWindow(schedule, window.slotIndex + 1, timeZone);
+  return (findEarlyDoseTime(input, nextWindow) ?? Infinity) <= now ? nextWindow : window;
+}
+
 export function getScheduleStatus(input: ScheduleStatusInput): ScheduleStatus {
   const { schedule, doseTimes, trackedSince, nextSafeAt, now, timeZone } = input;
   const slotCount = countSlots(schedule);
-  const findDoseTime = ({ startAt, endAt }: SlotWindow): Instant | undefined =>
-    doseTimes.find((time) => time >= startAt && time < endAt);
-  // A dose stops being due once giving it would put the next one too close, so none is ever made up.
-  const getDeadline = ({ slotIndex, endAt }: SlotWindow): Instant =>
-    Math.min(endAt, getSlotDueAt(schedule, slotIndex + 1, timeZone) - getScheduleIntervalMs(schedule));
+  const intervalMs = getScheduleIntervalMs(schedule);
+  const findDoseTime = (slot: SlotWindow): Instant | undefined =>
+    findEarlyDoseTime(input, slot) ?? doseTimes.find((time) => containsInstant(slot, time));
+  // A dose stops being due once it is an interval late or too close to the next, so none is ever made up.
+  const getDeadline = ({ slotIndex, dueAt, endAt }: SlotWindow): Instant =>
+    Math.min(endAt, dueAt + intervalMs, getSlotDueAt(schedule, slotIndex + 1, timeZone) - intervalMs);
   const getMissedDueAt = (slot: SlotWindow): Instant | undefined =>
     findDoseTime(slot) === undefined && getDeadline(slot) <= now && getDeadline(slot) > trackedSince
       ? slot.dueAt
       : undefined;
 
-  const window = findSlotWindow(schedule, now, timeZone) ?? getSlotWindow(schedule, 0, timeZone);
+  const window = getCurrentWindow(input);
   if (window.slotIndex >= slotCount) return { state: 'finished' };
 
   const givenAt = findDoseTime(window);

@@ -78,7 +78,8 @@ function listNightRanges(sessions: readonly SleepSession[]): TimeRange[] {
 
 /**
  * Suggests the most recent night at the median bedtime and wake time of `recentSessions`. Shortly before the
- * usual wake time, the night is taken to end at `now`. If it is already logged, suggests the past hour.
+ * usual wake time, the night is taken to end at `now`. If it is already logged or has not begun, suggests the
+ * past hour.
  */
 export function suggestSleepRange(
   recentSessions: readonly SleepSession[],
@@ -101,15 +102,15 @@ export function suggestSleepRange(
   const today = toLocalDate(now, timeZone);
   const isAwake = toInstant({ date: today, time: wakeTime }, timeZone) - now <= EARLY_WAKE_TOLERANCE_MS;
   const endDate = isAwake ? today : addDays(today, -1);
-  if (recentSessions.some(({ nightDate }) => nightDate === endDate))
-    return { startAt: now - HOUR_MS, endAt: now };
-  return {
+  const range = {
     startAt: toInstant(
       { date: bedtime < wakeTime ? endDate : addDays(endDate, -1), time: bedtime },
       timeZone,
     ),
     endAt: Math.min(now, toInstant({ date: endDate, time: wakeTime }, timeZone)),
   };
+  const isLogged = recentSessions.some(({ nightDate }) => nightDate === endDate);
+  return isLogged || validateSleepRange(range) ? { startAt: now - HOUR_MS, endAt: now } : range;
 }
 
 const MAX_INFERRED_DURATION_MINUTES = 18 * 60;

@@ -4,16 +4,18 @@ export function countCodePoints(text: string): number {
 
 /** Returns a comparison key that ignores Unicode form, letter case, whitespace and invisible characters. */
 export function normalizeText(text: string): string {
+  // Lowercasing the Turkish İ leaves a combining dot after the i.
   return text
+    .replace(/[\s\p{Cf}]/gu, '')
     .normalize('NFKC')
     .toUpperCase()
     .toLowerCase()
-    .replace(/[\s\p{Cf}]/gu, '');
+    .replaceAll('i\u0307', 'i');
 }
 
 /** Splits a comma-, semicolon- or line-separated list, dropping empty and repeated items. */
 export function splitList(text: string): string[] {
-  const items = text.split(/[,;\n،，、]/).map((item) => item.trim());
+  const items = text.split(/[,;\n،؛，；、]/).map((item) => item.trim());
   return deduplicateByText(items.filter(Boolean), (item) => item);
 }
 

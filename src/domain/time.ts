@@ -20,6 +20,10 @@ export const DAY_MS = 86_400_000;
 /** How far after the current time an entry may lie, to allow for clocks that disagree. */
 export const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;
 
+export function containsInstant({ startAt, endAt }: TimeRange, instant: Instant): boolean {
+  return instant >= startAt && instant < endAt;
+}
+
 export function floorToMinute(instant: Instant): Instant {
   return Math.floor(instant / MINUTE_MS) * MINUTE_MS;
 }

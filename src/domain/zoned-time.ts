@@ -1,15 +1,12 @@
-import { fromAbsolute } from '@internationalized/date';
-
 import { addDays, type DateRange } from './local-date';
 import { DAY_MS, type Instant, type LocalDate, type LocalTime, type TimeRange } from './time';
+import { getUtcOffsetMs } from './utc-offset';
+
+export { getUtcOffsetMs };
 
 export interface LocalDateTime {
   date: LocalDate;
   time: LocalTime;
-}
-
-export function getUtcOffsetMs(instant: Instant, timeZone: string): number {
-  return fromAbsolute(instant, timeZone).offset;
 }
 
 export function toLocalDateTime(instant: Instant, timeZone: string): LocalDateTime {

@@ -4,6 +4,7 @@ import type { QueryRunner } from '@/db/database';
 import type { EntryRepository } from '@/db/entry-repository';
 import type { EntrySchema } from '@/domain/field-schemas';
 import type { Entry } from '@/domain/record';
+import type { CsvFormat } from '@/serialization/csv/csv-format';
 import type { AppSnapshot } from '@/state/app-store';
 import type { HeadlineProps } from '@/ui/headline';
 import type { IconGlyph } from '@/ui/icon';
@@ -46,6 +47,7 @@ export interface TrackerDefinition<T extends Entry = Entry, Summary = unknown> {
   Screen: ComponentType<TrackerProps>;
   Form: ComponentType<TrackerFormProps>;
   loadSchema(): Promise<{ entrySchema: EntrySchema<T> }>;
+  loadCsvFormat(): Promise<{ csvFormat: CsvFormat<T> }>;
 }
 
 /** Type-checks `definition` against its own entry and summary types, then erases them for the registry. */

@@ -21,4 +21,5 @@ export const calorieTracker = defineTracker({
   Screen: createLazyComponent(() => import('./calorie-screen'), 'CalorieScreen'),
   Form: createLazyComponent(() => import('./meal-form'), 'MealForm'),
   loadSchema: () => import('./entry-schema'),
+  loadCsvFormat: () => import('./csv-format'),
 });

@@ -22,4 +22,5 @@ export const cycleTracker = defineTracker({
   Screen: createLazyComponent(() => import('./cycle-screen'), 'CycleScreen'),
   Form: createLazyComponent(() => import('./period-form'), 'PeriodForm'),
   loadSchema: () => import('./entry-schema'),
+  loadCsvFormat: () => import('./csv-format'),
 });

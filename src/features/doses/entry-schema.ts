@@ -35,12 +35,14 @@ const violationSchema = v.variant('code', [
   v.object({ code: v.literal('futureDoseTimestamp') }),
 ]);
 
+export const violationsSchema = v.array(violationSchema);
+
 export const entrySchema: EntrySchema<DoseEntry> = v.object({
   medicationId: labelSchema,
   givenAt: instantSchema,
   amount: amountSchema,
   unit: unitSchema,
   overrideWarning: v.boolean(),
-  warningReason: v.nullable(v.array(violationSchema)),
+  warningReason: v.nullable(violationsSchema),
   note: noteSchema,
 });

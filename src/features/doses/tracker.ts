@@ -33,4 +33,5 @@ export const doseTracker = defineTracker({
   Screen: createLazyComponent(() => import('./dose-history-screen'), 'DoseHistoryScreen'),
   Form: createLazyComponent(() => import('./dose-form'), 'DoseForm'),
   loadSchema: () => import('./entry-schema'),
+  loadCsvFormat: () => import('./csv-format'),
 });

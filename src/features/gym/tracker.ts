@@ -24,4 +24,5 @@ export const gymTracker = defineTracker({
   Screen: createLazyComponent(() => import('./gym-screen'), 'GymScreen'),
   Form: createLazyComponent(() => import('./workout-form'), 'WorkoutForm'),
   loadSchema: () => import('./entry-schema'),
+  loadCsvFormat: () => import('./csv-format'),
 });

@@ -29,4 +29,5 @@ export const sleepTracker = defineTracker({
   Screen: createLazyComponent(() => import('./sleep-screen'), 'SleepScreen'),
   Form: createLazyComponent(() => import('./sleep-form'), 'SleepForm'),
   loadSchema: () => import('./entry-schema'),
+  loadCsvFormat: () => import('./csv-format'),
 });

@@ -21,4 +21,5 @@ export const symptomTracker = defineTracker({
   Screen: createLazyComponent(() => import('./symptom-screen'), 'SymptomScreen'),
   Form: createLazyComponent(() => import('./symptom-form'), 'SymptomForm'),
   loadSchema: () => import('./entry-schema'),
+  loadCsvFormat: () => import('./csv-format'),
 });

@@ -22,4 +22,5 @@ export const temperatureTracker = defineTracker({
   Screen: createLazyComponent(() => import('./temperature-screen'), 'TemperatureScreen'),
   Form: createLazyComponent(() => import('./temperature-form'), 'TemperatureForm'),
   loadSchema: () => import('./entry-schema'),
+  loadCsvFormat: () => import('./csv-format'),
 });

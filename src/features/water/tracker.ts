@@ -27,4 +27,5 @@ export const waterTracker = defineTracker({
   Screen: createLazyComponent(() => import('./water-screen'), 'WaterScreen'),
   Form: createLazyComponent(() => import('./water-form'), 'WaterForm'),
   loadSchema: () => import('./entry-schema'),
+  loadCsvFormat: () => import('./csv-format'),
 });

@@ -31,4 +31,5 @@ export const weightTracker = defineTracker({
   Screen: createLazyComponent(() => import('./weight-screen'), 'WeightScreen'),
   Form: createLazyComponent(() => import('./weight-form'), 'WeightForm'),
   loadSchema: () => import('./entry-schema'),
+  loadCsvFormat: () => import('./csv-format'),
 });

@@ -1,0 +1,15 @@
+import type { Job } from '@/domain/job';
+
+const BATCH_SIZE = 2500;
+
+/** Calls `processBatch` on consecutive slices of `items`, yielding to the event loop after each. */
+export async function processInBatches<T>(
+  items: readonly T[],
+  job: Job,
+  processBatch: (batch: T[]) => void,
+): Promise<void> {
+  for (let offset = 0; offset < items.length; offset += BATCH_SIZE) {
+    processBatch(items.slice(offset, offset + BATCH_SIZE));
+    await job.reportProgress(Math.min(1, (offset + BATCH_SIZE) / items.length));
+  }
+}

@@ -22,6 +22,8 @@ const DAY_STEPS = [1, 2, 3, 7, 14];
 const MONTH_STEPS = [1, 2, 3, 4, 6, 12, 24, 60, 120, 240];
 const MEAN_MONTH_DAYS = 30.4;
 const MAX_MONTH_STEP = 600;
+/** This many bare day numbers fit in the width of one full label. */
+const MAX_COMPACT_DENSITY = 1.6;
 const DAY_FORMAT: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short' };
 
 function listMonthTicks(
@@ -44,7 +46,7 @@ function listMonthTicks(
   return ticks;
 }
 
-/** Lists about `maxCount` ticks, or fewer, for an axis in epoch days. */
+/** Lists the ticks of an axis in epoch days that has room for `maxCount` full labels. */
 export function listDateTicks(
   { min, max }: NumberRange,
   maxCount: number,
@@ -52,7 +54,8 @@ export function listDateTicks(
 ): AxisTick[] {
   const range = { startDate: fromEpochDay(Math.ceil(min)), endDate: fromEpochDay(Math.floor(max)) };
   const minStepDays = (max - min) / maxCount;
-  const dayStep = DAY_STEPS.find((step) => step >= minStepDays);
+  const isCompact = minStepDays > 1 && minStepDays <= MAX_COMPACT_DENSITY;
+  const dayStep = isCompact ? 1 : DAY_STEPS.find((step) => step >= minStepDays);
   if (dayStep === undefined) {
     const monthStep = MONTH_STEPS.find((step) => step * MEAN_MONTH_DAYS >= minStepDays) ?? MAX_MONTH_STEP;
     return listMonthTicks(range.startDate, range.endDate, monthStep, formatter);
@@ -61,7 +64,12 @@ export function listDateTicks(
   const anchorDay = 3 + formatter.getFirstWeekday();
   return listDates(range)
     .filter((date) => (toEpochDay(date) - anchorDay) % dayStep === 0)
-    .map((date) => ({ x: toEpochDay(date), label: formatter.formatDateParts(date, DAY_FORMAT) }));
+    .map((date, index) => {
+      const format = isCompact && !date.endsWith('-01') ? { day: DAY_FORMAT.day } : DAY_FORMAT;
+      // The first label has the month and, unless it is the current one, the year.
+      const label = index === 0 ? formatter.formatDate(date) : formatter.formatDateParts(date, format);
+      return { x: toEpochDay(date), label };
+    });
 }
 
 /** Lists about `maxCount` ticks, or fewer, at round local times for an axis in epoch milliseconds. */
@@ -71,7 +79,10 @@ export function listTimeTicks(domain: NumberRange, maxCount: number, formatter: 
   const endDate = toLocalDate(Math.ceil(domain.max), timeZone);
   const hourStep = HOUR_STEPS.find((step) => step * HOUR_MS >= (domain.max - domain.min) / maxCount);
   if (hourStep === undefined) {
-    return listDateTicks({ min: toEpochDay(startDate), max: toEpochDay(endDate) }, maxCount, formatter)
+    // The tick of `startDate` is its midnight, which is usually before `domain.min`.
+    const offset = getStartOfDay(startDate, timeZone) < domain.min ? 0.5 : 0;
+    const days = { min: toEpochDay(startDate) + offset, max: toEpochDay(endDate) + offset };
+    return listDateTicks(days, maxCount, formatter)
       .map(({ x, label }) => ({ x: getStartOfDay(fromEpochDay(x), timeZone), label }))
       .filter(({ x }) => isInRange(x, domain));
   }

@@ -5,7 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { chartMessages } from '@/i18n/messages/chart';
 
@@ -72,6 +72,19 @@ export function ViewportControls({ chart: { unit, domain }, state }: ChartPartPr
   );
 }
 
+/** Gives the last detail of `description`, the time, a line of its own. */
+function Readout({ description }: { description: string }): ReactElement {
+  const [, value = description, time] = /^(.*) · (.*)$/s.exec(description) ?? [];
+  return (
+    <>
+      <Text variant="strong" isCentered>
+        {value}
+      </Text>
+      <Caption isCentered>{time}</Caption>
+    </>
+  );
+}
+
 /** The exact value of the selection, between the buttons that do the same as a tap. */
 export function ValueStepper({ chart, state, hint }: ChartPartProps & { hint?: string }): ReactElement {
   const styles = useStyles();
@@ -88,14 +101,13 @@ export function ValueStepper({ chart, state, hint }: ChartPartProps & { hint?: s
         isDisabled={!previous}
         onPress={() => selectTarget(previous)}
       />
-      <View role="status" testID="chart-readout" style={styles.readout}>
-        {description ? (
-          <Text variant="strong" isCentered>
-            {description}
-          </Text>
-        ) : (
-          <Caption isCentered>{hint}</Caption>
-        )}
+      <View
+        aria-live={Platform.OS === 'web' ? 'polite' : 'off'}
+        aria-atomic
+        testID="chart-readout"
+        style={styles.readout}
+      >
+        {description ? <Readout description={description} /> : <Caption isCentered>{hint}</Caption>}
       </View>
       <IconButton
         icon={ChevronRight}

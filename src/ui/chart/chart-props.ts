@@ -47,6 +47,6 @@ export interface ChartProps {
   markers?: readonly ChartMarker[];
   listXTicks(visibleDomain: NumberRange, maxCount: number): ChartLabel[];
   formatY(y: number): string;
-  /** The exact value of a selected point, with its time. */
+  /** The exact value of a selected point, then its time, as `joinDetails` joins them. */
   describePoint(point: ChartPoint, series: ChartSeries): string;
 }

@@ -14,6 +14,7 @@ import { useChartState } from './use-chart-state';
 export function Chart(chart: ChartProps): ReactElement {
   const state = useChartState(chart);
   const [hasEngineFailed, setHasEngineFailed] = useState(false);
+  const hasLegend = state.model.series.some(({ shape }, index) => index > 0 || shape === 'stackedBar');
   return (
     <Column gap="xs">
       {hasEngineFailed ? (
@@ -25,7 +26,7 @@ export function Chart(chart: ChartProps): ReactElement {
         <Column>
           <ViewportControls chart={chart} state={state} />
           <PlotFrame chart={chart} state={state} onError={() => setHasEngineFailed(true)} />
-          {chart.series.length > 1 && <ChartLegend series={state.model.series} accent={chart.accent} />}
+          {hasLegend && <ChartLegend series={state.model.series} accent={chart.accent} />}
         </Column>
       )}
       <ValueStepper chart={chart} state={state} hint={hasEngineFailed ? undefined : chartMessages.hint} />

@@ -6,7 +6,7 @@ import { EDGE_INSET, estimateTextWidth, type PlotLayout } from './plot-layout';
 import { PLOT_METRICS } from './plot-metrics';
 import { clampValue } from './viewport';
 
-const LINE_CLEARANCE = 2;
+const CLEARANCE = 2;
 /** Covering a value costs as much as covering this many connecting lines. */
 const COVERED_POINT_COST = 10;
 
@@ -28,18 +28,18 @@ export function placeXLabels(
     const width = estimateTextWidth(tick.label, textScale);
     const left = clampValue(layout.xScale(tick.x) - width / 2, 0, layout.width - width);
     if (left < previousRight) return [];
-    previousRight = left + width;
+    previousRight = left + width + CLEARANCE;
     return { ...tick, box: { left, width, top: layout.height - PLOT_METRICS.textHeight * textScale } };
   });
 }
 
-/** Returns the box above or below the reference line that covers the least data. */
+/** Returns the box beside the reference line, or at the top of its `danger` band, that covers the least data. */
 export function placeReferenceLabel(
-  { y, label }: { y: number; label: string },
+  { y, label, tone }: NonNullable<ChartProps['referenceLine']>,
   layout: PlotLayout,
 ): LabelBox {
   const { bounds, textScale } = layout;
-  const width = Math.min(estimateTextWidth(`${label} `, textScale), bounds.right - bounds.left);
+  const width = Math.min(estimateTextWidth(` ${label} `, textScale), bounds.right - bounds.left);
   const height = PLOT_METRICS.textHeight * textScale;
   const lineY = layout.yScale(y);
   const segments = layout.series
@@ -62,7 +62,7 @@ export function placeReferenceLabel(
     return cost;
   };
 
-  const candidates = [lineY - height - LINE_CLEARANCE, lineY + LINE_CLEARANCE]
+  const candidates = [lineY - height - CLEARANCE, tone === 'danger' ? 0 : lineY + CLEARANCE]
     .filter((top) => top >= 0 && top + height <= bounds.bottom)
     .flatMap((top) =>
       [0, 1, 0.5, 0.25, 0.75].map((fraction) => ({

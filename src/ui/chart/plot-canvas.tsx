@@ -53,6 +53,16 @@ function PlotContent({
   const ticks = xTicks.flatMap(({ x }) => toVerticalLine(layout.xScale(x), axisTop, axisTop + TICK_LENGTH));
   return (
     <>
+      {referenceLine?.tone === 'danger' && (
+        <Rect
+          x={bounds.left}
+          y={0}
+          width={bounds.right - bounds.left}
+          height={layout.yScale(dangerY)}
+          color={colors.dangerTint}
+          blendMode="dstOver"
+        />
+      )}
       <Lines points={[...toHorizontalLine(bounds.bottom, bounds), ...ticks]} color={colors.outline} />
       <MarkerLanes {...markProps} />
       <Group
@@ -110,18 +120,7 @@ export function PlotCanvas(props: PlotCanvasProps): ReactElement {
       // Children are clipped to the value area, which would cut the lanes and the dots on its edges.
       renderOutside={() => <PlotContent {...props} colors={colors} />}
     >
-      {({ chartBounds: { left, right, top }, yScale }) =>
-        referenceLine?.tone === 'danger' && (
-          <Rect
-            x={left}
-            y={top}
-            width={right - left}
-            height={yScale(referenceLine.y) - top}
-            color={colors.dangerTint}
-            blendMode="dstOver"
-          />
-        )
-      }
+      {() => null}
     </CartesianChart>
   );
 }

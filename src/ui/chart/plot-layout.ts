@@ -64,7 +64,8 @@ function calculateYDomain(series: PlotLayout['series'], referenceY: number | und
 }
 
 export function estimateTextWidth(text: string, textScale: number): number {
-  return text.length * PLOT_METRICS.characterWidth * textScale;
+  const narrowCount = text.match(/[\s.,:1fijlrt]/g)?.length ?? 0;
+  return (text.length - narrowCount / 2) * PLOT_METRICS.characterWidth * textScale;
 }
 
 /** The y axis fits the visible points, unless `fixedYDomain` is given. */
@@ -81,7 +82,8 @@ export function createPlotLayout(input: LayoutInput, fixedYDomain?: NumberRange)
     ),
   }));
 
-  const top = (textHeight / 2) * textScale;
+  // The band above a `danger` line gets a free row, so that its label never has to cover a value.
+  const top = (input.referenceLine?.tone === 'danger' ? textHeight : textHeight / 2) * textScale;
   const bottom = valueAreaHeight * textScale;
   const yDomain = fixedYDomain ?? calculateYDomain(series, input.referenceLine?.y);
   const yScale = scaleLinear([yDomain.min, yDomain.max], [bottom, top]);

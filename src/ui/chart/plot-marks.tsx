@@ -14,6 +14,7 @@ import { clampValue } from './viewport';
 const DOT_SIZE = { min: 3, max: 8 };
 const MARKER_WIDTH = { min: 3, max: 7 };
 const MARKER_HEIGHT = 14;
+const GUIDE_ALPHA = '4D';
 const MAX_OUTLINE_WIDTH = 1.5;
 /** With less than this mean distance between markers, their guide lines would obscure the values. */
 const MIN_GUIDE_SPACING = 8;
@@ -153,8 +154,7 @@ export function MarkerLanes({ layout, colors }: MarkProps): ReactElement {
       {spacing >= MIN_GUIDE_SPACING && (
         <Lines
           points={positions.flatMap(({ x, y }) => toVerticalLine(x, bounds.top, y))}
-          color={colors.outline}
-          dashLength={2}
+          color={`${colors.violet}${GUIDE_ALPHA}`}
         />
       )}
       <Lines

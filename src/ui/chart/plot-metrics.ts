@@ -1,11 +1,11 @@
 /** Lengths in pixels at a text scale of 1. */
 export const PLOT_METRICS = {
-  valueAreaHeight: 176,
-  laneHeight: 38,
+  valueAreaHeight: 184,
+  laneHeight: 37,
   axisHeight: 24,
   textHeight: 20,
-  /** The mean advance of a caption's character, rounded up. */
-  characterWidth: 8,
+  /** The approximate advance of a caption's digit or letter. */
+  characterWidth: 8.5,
   tickSpacing: 58,
 } as const;
 

@@ -10,6 +10,7 @@ import type { Formatter } from '@/i18n/formatter';
 import { doseMessages } from '@/i18n/messages/doses';
 import { medicationMessages as messages } from '@/i18n/messages/medications';
 import { useAppStore } from '@/state/app-context';
+import { findMedicationPrefill } from '@/tracker/medication-prefill';
 import { bindProfileContext, createProfileContext } from '@/tracker/profile-context';
 import { toChoices } from '@/ui/chip';
 import { useFeedback } from '@/ui/feedback';
@@ -74,8 +75,9 @@ function MedicationFields({ formatter, isNew }: { formatter: Formatter; isNew: b
 export const MedicationFormScreen = bindProfileContext(function MedicationForm({ context }): ReactElement {
   const store = useAppStore();
   const { requestConfirmation } = useFeedback();
-  const parameters = useLocalSearchParams<{ id?: string }>();
-  const [id] = useState(() => parameters.id ?? store.dependencies.generateId());
+  const parameters = useLocalSearchParams<{ id?: string; prefill?: string }>();
+  const prefill = findMedicationPrefill(parameters.prefill);
+  const [id] = useState(() => parameters.id ?? prefill?.id ?? store.dependencies.generateId());
   const { formatter } = context;
   const stored = context.medications.find((medication) => medication.id === parameters.id);
   const profile = context.profiles.find((candidate) => candidate.id === stored?.profileId) ?? context.profile;
@@ -101,7 +103,7 @@ export const MedicationFormScreen = bindProfileContext(function MedicationForm({
     <FormScreen
       title={stored ? messages.editTitle : doseMessages.addMedication}
       owner={profile}
-      initialValues={toMedicationValues(stored, formatter)}
+      initialValues={{ ...toMedicationValues(stored, formatter), ...(prefill && { name: prefill.name }) }}
       parseValues={(values) => parseMedicationValues(values, formatter)}
       onSubmit={(fields) =>
         saveMedication({ ...fields, id, profileId: profile.id, archived: stored?.archived ?? false })

@@ -1,9 +1,5 @@
-const MAX_QUOTED_LENGTH = 40;
-
-export function shortenText(text: string): string {
-  return text.length > MAX_QUOTED_LENGTH
-    ? `${text.slice(0, MAX_QUOTED_LENGTH).replace(/\p{Cs}$/u, '')}…`
-    : text;
+export function shortenText(text: string, maxLength = 40): string {
+  return text.length > maxLength ? `${text.slice(0, maxLength).replace(/\p{Cs}$/u, '')}…` : text;
 }
 
 function quoteText(text: string): string {

@@ -1,0 +1,10 @@
+import type { CsvContext } from '@/serialization/csv/csv-format';
+import type { AppSnapshot } from '@/state/app-store';
+
+export function createCsvContext({ now, timeZone, medications }: AppSnapshot, profileId: string): CsvContext {
+  return {
+    now,
+    timeZone,
+    medications: medications.filter((medication) => medication.profileId === profileId),
+  };
+}

@@ -76,3 +76,10 @@ export const CLOCK_CHANGES = [
   ['America/Santiago', '2025-04-06'],
   ['America/Santiago', '2025-09-07'],
 ];
+
+/** Lists every value that a number rule with `maxDecimals` accepts. */
+export function listAcceptedValues({ min, max, maxDecimals }) {
+  const scale = 10 ** maxDecimals;
+  const length = Math.round((max - min) * scale) + 1;
+  return Array.from({ length }, (_, index) => (Math.round(min * scale) + index) / scale);
+}

@@ -144,3 +144,12 @@ export function findSlotWindow(
   }
   return undefined;
 }
+
+/** Returns the window that contains `instant`, or the first window if `instant` precedes it. */
+export function getNearestSlotWindow(
+  schedule: MedicationSchedule,
+  instant: Instant,
+  timeZone: string,
+): SlotWindow {
+  return findSlotWindow(schedule, instant, timeZone) ?? getSlotWindow(schedule, 0, timeZone);
+}

@@ -14,7 +14,7 @@ import {
   type Medication,
   type MedicationRule,
 } from './medication';
-import { findSlotWindow, getSlotWindow } from './medication-schedule';
+import { getNearestSlotWindow, getSlotWindow } from './medication-schedule';
 import { getScheduleStatus, type ScheduleStatus } from './schedule-status';
 import { normalizeText } from './text';
 import { DAY_MS, floorToMinute, type Instant, type TimeRange } from './time';
@@ -122,11 +122,11 @@ export function getRelevantDoseRange(
   let { endAt } = range;
   for (const { schedule } of medications) {
     if (!schedule) continue;
-    const firstWindow = findSlotWindow(schedule, range.startAt, timeZone);
+    const firstWindow = getNearestSlotWindow(schedule, range.startAt, timeZone);
     // Whether the previous dose was missed can depend on a dose given early, in the window before its own.
-    const slotIndex = Math.max(0, (firstWindow?.slotIndex ?? 0) - 2);
+    const slotIndex = Math.max(0, firstWindow.slotIndex - 2);
     startAt = Math.min(startAt, getSlotWindow(schedule, slotIndex, timeZone).startAt);
-    endAt = Math.max(endAt, findSlotWindow(schedule, range.endAt, timeZone)?.endAt ?? endAt);
+    endAt = Math.max(endAt, getNearestSlotWindow(schedule, range.endAt, timeZone).endAt);
   }
   return { startAt: startAt - marginMs, endAt: endAt + marginMs };
 }

@@ -1,6 +1,7 @@
 import {
   countSlots,
   findSlotWindow,
+  getNearestSlotWindow,
   getScheduleIntervalMs,
   getSlotDueAt,
   getSlotWindow,
@@ -56,7 +57,7 @@ function findEarlyDoseTime(
 /** Returns the window that contains `now`, or the next one if its dose was given early. */
 function getCurrentWindow(input: ScheduleStatusInput): SlotWindow {
   const { schedule, now, timeZone } = input;
-  const window = findSlotWindow(schedule, now, timeZone) ?? getSlotWindow(schedule, 0, timeZone);
+  const window = getNearestSlotWindow(schedule, now, timeZone);
   const nextWindow = getSlotWindow(schedule, window.slotIndex + 1, timeZone);
   return (findEarlyDoseTime(input, nextWindow) ?? Infinity) <= now ? nextWindow : window;
 }

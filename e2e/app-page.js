@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 /** Monday 10 March 2025, 10:00 in Berlin. */
-export const DEFAULT_TIME = '2025-03-10T10:00+01:00';
+const DEFAULT_TIME = '2025-03-10T10:00+01:00';
 
 const toPrefixPattern = (name) => (typeof name === 'string' ? new RegExp(`^${RegExp.escape(name)}`) : name);
 
@@ -47,7 +47,7 @@ export class AppPage {
 
   /** Taps Save and waits until the form has closed. */
   async saveForm() {
-    const form = await this.scope.elementHandle();
+    const form = await this.getControl('Save').elementHandle();
     await this.tapControl('Save');
     await form.waitForElementState('hidden');
   }
@@ -91,7 +91,7 @@ export class AppPage {
   }
 
   async goBack() {
-    const screen = await this.scope.elementHandle();
+    const screen = await this.getControl(/^Back$/).elementHandle();
     await this.tapControl(/^Back$/);
     await screen.waitForElementState('hidden');
   }
@@ -132,9 +132,14 @@ export class AppPage {
     await this.saveForm();
   }
 
-  async logTemperature(value) {
-    await this.tapControl('Log temperature');
-    await this.fillInputs({ Temperature: value });
+  logTemperature(value) {
+    return this.addEntry('Log temperature', { Temperature: value });
+  }
+
+  /** Opens a form with the button `name`, fills it in and saves it. */
+  async addEntry(name, valuesByLabel = {}) {
+    await this.tapControl(name);
+    await this.fillInputs(valuesByLabel);
     await this.saveForm();
   }
 }

@@ -59,7 +59,16 @@ export async function loadEpisodeReport(
     episode.range.endAt,
     Math.max(now, episode.lastSignAt) + FUTURE_TOLERANCE_MS + MINUTE_MS,
   );
-  return { ...(await loadReportEntries(db, context, { ...episode.range, endAt })), episodes: [episode] };
+  const { temperatures, doses } = await listIllnessEntries(db, profileId, {
+    ...episode.range,
+    endAt: episode.onsetAt,
+  });
+  const startAt = Math.min(
+    episode.onsetAt,
+    temperatures[0]?.takenAt ?? Infinity,
+    doses[0]?.givenAt ?? Infinity,
+  );
+  return { ...(await loadReportEntries(db, context, { startAt, endAt })), episodes: [episode] };
 }
 
 export async function loadDateRangeReport(

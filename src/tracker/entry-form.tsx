@@ -94,7 +94,7 @@ function EntryForm<T extends Entry, Values extends object, Data>({
       title={entry ? definition.editTitle : tracker.addLabel}
       owner={profile}
       pinnedNote={definition.pinnedNote}
-      initialValues={{ ...definition.createValues(formContext), profileId: profile.id } as Values}
+      initialValues={{ ...definition.createValues(formContext), profileId: profile.id }}
       parseValues={(values) => definition.parseValues(values, getFreshContext())}
       onSubmit={saveEntry}
     >

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement, type RefObject } from 'react';
 import { View } from 'react-native';
 
 import type { Entry } from '@/domain/record';
@@ -24,6 +24,8 @@ interface EntryRowProps extends TrackerProps {
   description: HeadlineProps;
   /** Shows the tracker's icon, in a list that mixes trackers. */
   hasIcon?: boolean;
+  /** While true, a press does not open the entry. */
+  isSwiping?: RefObject<boolean>;
   onDelete?(): void;
 }
 
@@ -58,6 +60,7 @@ export function EntryRow({
   entry,
   description,
   hasIcon,
+  isSwiping,
   onDelete,
 }: EntryRowProps): ReactElement {
   const styles = useStyles();
@@ -65,7 +68,10 @@ export function EntryRow({
   const instant = tracker.repository.getInstant(entry);
   return (
     <View style={styles.row}>
-      <Touchable style={styles.target} onPress={() => router.navigate(`/${tracker.id}/${entry.id}`)}>
+      <Touchable
+        style={styles.target}
+        onPress={() => isSwiping?.current || router.navigate(`/${tracker.id}/${entry.id}`)}
+      >
         {hasIcon && <Icon glyph={tracker.icon} color={tracker.accent} />}
         <Column basis={120}>
           <Headline variant="strong" {...description} />
@@ -94,6 +100,12 @@ export function DeletableEntryRow(props: EntryRowProps): ReactElement {
   const swipe = useLazyModule(swipeModule);
   const writer = useEntryWriter(props);
   const deleteEntry = (): void => writer.deleteEntry(props.entry);
-  const row = <EntryRow {...props} onDelete={deleteEntry} />;
-  return swipe ? <swipe.SwipeToDelete onDelete={deleteEntry}>{row}</swipe.SwipeToDelete> : row;
+  const isSwiping = useRef(false);
+  const row = <EntryRow {...props} isSwiping={isSwiping} onDelete={deleteEntry} />;
+  if (!swipe) return row;
+  return (
+    <swipe.SwipeToDelete onSwipingChange={(value) => (isSwiping.current = value)} onDelete={deleteEntry}>
+      {row}
+    </swipe.SwipeToDelete>
+  );
 }

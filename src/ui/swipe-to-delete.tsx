@@ -1,53 +1,62 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
 
 import { Icon } from './icon';
 import { createStyles } from './theme';
 
-const ACTION_WIDTH = 120;
-
-const useStyles = createStyles((colors) => ({
-  root: { flexGrow: 0 },
-  action: {
-    width: ACTION_WIDTH,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.danger,
-  },
-}));
-
-/** Calls `onDelete` when `children` are swiped to the left. */
-export function SwipeToDelete({
-  onDelete,
-  children,
-}: {
+interface SwipeToDeleteProps {
+  onSwipingChange(isSwiping: boolean): void;
   onDelete(): void;
   children: ReactNode;
-}): ReactElement {
+}
+
+const ACTIVATION_DISTANCE = 12;
+const DELETE_DISTANCE = 96;
+
+const useStyles = createStyles((colors) => ({
+  root: { overflow: 'hidden' },
+  action: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.muted,
+  },
+  armed: { backgroundColor: colors.danger },
+}));
+
+/** Calls `onDelete` when `children` are swiped far enough to the left and released. */
+export function SwipeToDelete({ onSwipingChange, onDelete, children }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
-  const swipeable = useRef<SwipeableMethods>(null);
+  const [distance, setDistance] = useState(0);
+  const gesture = usePanGesture({
+    disableReanimated: true,
+    touchAction: 'pan-y',
+    activeOffsetX: -ACTIVATION_DISTANCE,
+    failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => onSwipingChange(true),
+    onUpdate: ({ translationX }) => setDistance(Math.max(0, -translationX)),
+    onDeactivate({ translationX, canceled }) {
+      setDistance(0);
+      if (!canceled && -translationX >= DELETE_DISTANCE) onDelete();
+      // A swipe with a mouse is followed by a click, which must still count as part of it.
+      setTimeout(() => onSwipingChange(false));
+    },
+  });
   return (
     <GestureHandlerRootView style={styles.root}>
-      <Swipeable
-        ref={swipeable}
-        overshootRight={false}
-        rightThreshold={ACTION_WIDTH * 0.75}
-        renderRightActions={() => (
-          <View style={styles.action}>
-            <Icon glyph={Trash} color="inverse" size={24} />
-          </View>
-        )}
-        onSwipeableWillOpen={() => {
-          // The list recycles this row for another entry, and a failed deletion leaves it in place.
-          swipeable.current?.reset();
-          onDelete();
-        }}
-      >
-        {children}
-      </Swipeable>
+      {distance > 0 && (
+        <View style={[styles.action, distance >= DELETE_DISTANCE && styles.armed, { width: distance }]}>
+          <Icon glyph={Trash} color="inverse" size={24} />
+        </View>
+      )}
+      <GestureDetector gesture={gesture}>
+        <View style={{ transform: [{ translateX: -distance }] }}>{children}</View>
+      </GestureDetector>
     </GestureHandlerRootView>
   );
 }

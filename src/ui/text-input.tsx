@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
 import {
   TextInput as NativeTextInput,
   View,
@@ -10,6 +10,7 @@ import { createStyles } from './theme';
 import { getFontStyle, MAX_FONT_SIZE, RADIUS, SPACE, TARGET_SIZE, TYPE_SCALE } from './tokens';
 
 export interface TextInputProps extends Omit<NativeTextInputProps, 'style'> {
+  ref?: Ref<ComponentRef<typeof NativeTextInput>>;
   label: string;
   /** A unit, shown at the end of the input. */
   suffix?: string;

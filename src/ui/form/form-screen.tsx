@@ -12,6 +12,7 @@ import { Notice } from '../notice';
 import { Screen, type ScreenProps } from '../screen';
 import { Caption } from '../text';
 import type { FormErrors, FormResult } from './field-result';
+import { FocusTargetsContext, type FocusTarget } from './input-focus';
 
 /** Keeps a form open after a submission, with errors to show or values to change. */
 export interface Rejection<Values> {
@@ -68,6 +69,7 @@ export function FormScreen<Values extends object, Output>(
   const [hasFailed, setFailed] = useState(false);
   // Set once the form may be left. Navigation follows in an effect, after the removal guard is off.
   const [exit, setExit] = useState<{ navigate(): void }>();
+  const [focusTargets] = useState(() => new Map<string, FocusTarget | undefined>());
   const isSubmitting = useRef(false);
 
   async function submitValues(values: Values, helpers: FormikHelpers<Values>): Promise<void> {
@@ -81,6 +83,8 @@ export function FormScreen<Values extends object, Output>(
         : await onSubmit(result.value, values);
       if (!rejection) return setExit({ navigate: onClose });
       helpers.setErrors((rejection.errors ?? {}) as unknown as FormikErrors<Values>);
+      // Focusing the first invalid input also scrolls it into view.
+      focusTargets.get(Object.keys(rejection.errors ?? {})[0] ?? '')?.focus();
       for (const [name, value] of Object.entries(rejection.values ?? {}))
         void helpers.setFieldValue(name, value);
     } catch (error) {
@@ -128,7 +132,9 @@ export function FormScreen<Values extends object, Output>(
   return (
     <Screen title={title} owner={owner} hasBackButton={hasBackButton} footer={footer}>
       <FormikProvider value={formik}>
-        <CloseFormContext value={(navigate = onClose) => setExit({ navigate })}>{children}</CloseFormContext>
+        <CloseFormContext value={(navigate = onClose) => setExit({ navigate })}>
+          <FocusTargetsContext value={focusTargets}>{children}</FocusTargetsContext>
+        </CloseFormContext>
       </FormikProvider>
     </Screen>
   );

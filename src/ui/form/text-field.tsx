@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 
 import { countCodePoints, sanitizeText, splitList } from '@/domain/text';
 import { formMessages } from '@/i18n/messages/form';
@@ -6,6 +6,7 @@ import { formMessages } from '@/i18n/messages/form';
 import { TextInput, type TextInputProps } from '../text-input';
 import { Field, type FieldProps } from './field';
 import { acceptValue, rejectValue, type FieldResult } from './field-result';
+import { FocusTargetsContext } from './input-focus';
 import { useFormField, useFormValues } from './use-form-field';
 
 /** Overlong text is refused instead of truncated, so pasted text is never cut silently. */
@@ -42,6 +43,17 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { value, error, setValue } = useFormField<string>(name);
   const { submitForm } = useFormValues();
+  const focusTargets = use(FocusTargetsContext);
+  const isMissing = !isOptional && (inputProps.value ?? value) === '';
+
+  /** The return key moves to a required input that is still empty, and submits once there is none. */
+  function advanceFocus(): void {
+    const [, nextTarget] =
+      [...focusTargets].find(([targetName, target]) => targetName !== name && target?.isMissing) ?? [];
+    if (nextTarget) nextTarget.focus();
+    else submitForm();
+  }
+
   return (
     <Field name={name} label={label} hint={hint} isOptional={isOptional}>
       <TextInput
@@ -49,7 +61,11 @@ export function TextField({
         value={value}
         isInvalid={!!error}
         onChangeText={setValue}
-        onSubmitEditing={inputProps.multiline ? undefined : submitForm}
+        ref={(input) =>
+          void focusTargets.set(name, input ? { isMissing, focus: () => input.focus() } : undefined)
+        }
+        blurOnSubmit={false}
+        onSubmitEditing={inputProps.multiline ? undefined : advanceFocus}
         {...inputProps}
       />
       {children}

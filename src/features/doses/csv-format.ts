@@ -5,7 +5,7 @@ import { groupBy } from '@/domain/group-by';
 import { findMaximumBy, roundToDecimals } from '@/domain/math';
 import { DOSE_AMOUNT_RULE } from '@/domain/medication';
 import { TEXT_LIMITS } from '@/domain/record';
-import { countCodePoints, normalizeText, sanitizeText } from '@/domain/text';
+import { countCodePoints, normalizeText } from '@/domain/text';
 import { floorToMinute } from '@/domain/time';
 import { csvColumnLabels as labels } from '@/i18n/messages/csv-columns';
 import { csvAssumptions, csvQuestions, csvRowMessages as messages } from '@/i18n/messages/csv-rows';
@@ -113,6 +113,11 @@ function readAmount(row: RowReader, text: string): number {
   return isExact ? amount : row.rejectCell(AMOUNT, formMessages.tooPrecise(AMOUNT_DECIMALS));
 }
 
+/** A dose's unit is free text, so any word in the header's brackets is one. */
+function findHeaderUnit(row: RowReader): string | undefined {
+  return row.getHeaderUnit(AMOUNT)?.id ?? /[([](\p{L}{1,20})[)\]]/u.exec(row.getHeader(AMOUNT))?.[1];
+}
+
 function readDosage(row: RowReader, medication: KnownMedication): Pick<DoseEntry, 'amount' | 'unit'> {
   const { doseAmount, doseUnit } = medication;
   const text = row.readText(AMOUNT, TEXT_LIMITS.label);
@@ -136,7 +141,7 @@ function readDosage(row: RowReader, medication: KnownMedication): Pick<DoseEntry
     row.rejectCell(UNIT_COLUMN, messages.conflictingUnit);
   if (columnUnit && row.isOwnExport) return { amount, unit: columnUnit };
 
-  const unit = columnUnit || sanitizeText(unitText) || row.getHeaderUnit(AMOUNT)?.id;
+  const unit = columnUnit || unitText || findHeaderUnit(row);
   if (unit === undefined && doseUnit)
     row.assumptions.push(csvAssumptions.doseUnit(medication.name, doseUnit));
   // The dose check compares amounts only where the unit is spelled like the medication's.

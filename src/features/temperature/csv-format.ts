@@ -1,4 +1,3 @@
-import { parseNumber } from '@/domain/number-parser';
 import {
   fromCelsius,
   TEMPERATURE_RANGES,
@@ -13,7 +12,7 @@ import { csvAssumptions, csvRowMessages } from '@/i18n/messages/csv-rows';
 import { unitMessages } from '@/i18n/messages/units';
 import { createInstantColumns, NOTE_COLUMN, UNIT_COLUMN } from '@/serialization/csv/common-columns';
 import type { CsvColumn, CsvFormat, CsvUnit } from '@/serialization/csv/csv-format';
-import { readQuantity, requireUnit } from '@/serialization/csv/number-cells';
+import { parseCellNumber, readQuantity, requireUnit } from '@/serialization/csv/number-cells';
 import { indexKeywords, type RowReader } from '@/serialization/csv/row-reader';
 import { formatInstantCells, NOON, readInstant } from '@/serialization/csv/time-cells';
 
@@ -46,7 +45,7 @@ function inferUnit(row: RowReader, numberText: string): CsvUnit {
   if (row.questionLog.answers.unit !== undefined) return requireUnit(row, VALUE, UNITS);
   row.assumptions.push(csvAssumptions.temperatureUnit);
   return (
-    UNITS.find(({ range }) => parseNumber(numberText, range).status === 'valid') ??
+    UNITS.find(({ range }) => parseCellNumber(numberText, range).status === 'valid') ??
     row.rejectCell(VALUE, csvRowMessages.notATemperature)
   );
 }

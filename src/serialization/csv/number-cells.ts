@@ -1,5 +1,5 @@
 import { isInRange, roundToDecimals, type NumberRange } from '@/domain/math';
-import { parseNumber } from '@/domain/number-parser';
+import { parseNumber, type NumberParseResult } from '@/domain/number-parser';
 import { csvQuestions, csvRowMessages as messages } from '@/i18n/messages/csv-rows';
 
 import { findUnit } from './column-matching';
@@ -12,6 +12,13 @@ const EXPONENT_PATTERN = /^\d(?:[.,]\d+)?e[+-]?\d\d?$/i;
 /** A number and the unit that follows it. */
 const QUANTITY_PATTERN = /([^\p{L}°℃℉]+(?:e[+-]?\d+)?)(\P{Nd}*)/giuy;
 const MAX_QUANTITY_LENGTH = 60;
+
+/** Like `parseNumber`, but also accepts a spreadsheet's exponent notation. */
+export function parseCellNumber(text: string, range: NumberRange): NumberParseResult {
+  return EXPONENT_PATTERN.test(text)
+    ? parseNumber(String(Number(text.replace(',', '.'))), range, '.')
+    : parseNumber(text, range);
+}
 
 /** Whether an unquoted decimal comma may have split `38,5` into this cell and the next. */
 function isSplitAtDecimalComma(row: RowReader, column: CsvColumn): boolean {
@@ -34,9 +41,7 @@ export function readNumber(
 ): number {
   if (isSplitAtDecimalComma(row, column)) row.rejectCell(column, messages.splitNumber);
   const range = { min, max };
-  let result = EXPONENT_PATTERN.test(text)
-    ? parseNumber(String(Number(text.replace(',', '.'))), range, '.')
-    : parseNumber(text, range);
+  let result = parseCellNumber(text, range);
   if (result.status === 'ambiguous') {
     const mark = row.requireAnswer('decimal-mark', () => ({
       prompt: csvQuestions.decimalMark(text),

@@ -6,7 +6,7 @@ import type { AppWindow } from '@/ports/app-window';
 
 export const phoneAppWindow: AppWindow = {
   applyTheme(preference, backgroundColor) {
-    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+    Appearance.setColorScheme(preference === 'system' ? 'auto' : preference);
     void setBackgroundColorAsync(backgroundColor);
   },
   hideSplashScreen: hide,

@@ -9,6 +9,9 @@
     <meta name="theme-color" content="#EEF0EF" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0B0E10" media="(prefers-color-scheme: dark)" />
     <title>Family Health Log</title>
+    <link rel="icon" href="/icons/favicon.png" />
+    <link rel="apple-touch-icon" href="/icons/icon-192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <script>
       document.documentElement.dataset.theme = localStorage.getItem('theme') ?? 'system';
     </script>

@@ -1,6 +1,6 @@
 /** The handle through which long work reports progress and learns of cancellation. */
 export interface Job {
-  /** Reports `fraction`, from 0 to 1, and yields to the event loop. Rejects with `JobCancelledError`. */
+  /** Reports `fraction`, from 0 to 1, and yields to the event loop at intervals. Rejects with `JobCancelledError`. */
   reportProgress(fraction: number): Promise<void>;
 }
 
@@ -12,3 +12,12 @@ export class JobCancelledError extends Error {
 export function createSubJob(job: Job, start: number, end: number): Job {
   return { reportProgress: (fraction) => job.reportProgress(start + fraction * (end - start)) };
 }
+
+/** Returns a function that hands out `stepCount` consecutive, equal parts of `job`, one per call. */
+export function splitJob(job: Job, stepCount: number): () => Job {
+  let stepIndex = 0;
+  return () => createSubJob(job, stepIndex / stepCount, (stepIndex += 1) / stepCount);
+}
+
+/** A job that nobody observes and that is never cancelled. */
+export const UNOBSERVED_JOB: Job = { reportProgress: () => Promise.resolve() };

@@ -5,7 +5,10 @@ export interface ExportedFile {
 }
 
 export interface FileExporter {
-  /** Opens the share sheet on a phone, or starts a download in a browser. Leaves no temporary copy. */
+  /**
+   * Opens the share sheet on a phone, or starts a download in a browser. Any temporary copy is deleted.
+   * Call it inside the job that made `file`: iOS drops a sheet that opens over a closing progress dialog.
+   */
   exportFile(file: ExportedFile): Promise<void>;
 }
 

@@ -1,3 +1,4 @@
+import { getRandomValues } from 'expo-crypto';
 import { printAsync } from 'expo-print';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
@@ -8,13 +9,16 @@ import { DATABASE_NAME, openSqliteConnection } from '../sqlite-connection';
 import { phoneAppWindow } from './app-window';
 import { phoneCalendar } from './calendar';
 import { PhoneDateTimeInput } from './date-time-input';
-import { phoneFileExporter, phoneFilePicker } from './files';
+import { deleteTemporaryFiles, phoneFileExporter, phoneFilePicker } from './files';
 
 /** In points. iOS ignores the document's `@page` margins, and Android ignores these. */
 const PRINT_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
 
 export function createDependencies(): AppDependencies {
   void preventAutoHideAsync();
+  deleteTemporaryFiles();
+  // Hermes has no Web Crypto, and backup encryption draws its keys from this one function of it.
+  (globalThis as { crypto?: object }).crypto ??= { getRandomValues };
   return {
     ...commonDependencies,
     openConnection: () => openSqliteConnection(DATABASE_NAME),

@@ -19,7 +19,9 @@ export async function expectAtomicOperation(createFixture, runOperation) {
     connection.onStatement = () => {
       if (statementCount++ === failingIndex) throw new Error(`Injected failure of statement ${failingIndex}`);
     };
+    const warningSpy = jest.spyOn(console, 'warn').mockReturnValue();
     const [outcome] = await Promise.allSettled([runOperation(fixture)]);
+    warningSpy.mockRestore();
     const result = { outcome, statementCount, oldState, state: dumpState(connection) };
     expect(connection.sqlite.isTransaction).toBe(false);
     await connection.close();

@@ -8,6 +8,7 @@ import { temperatureTracker } from '@/features/temperature/tracker';
 import { waterTracker } from '@/features/water/tracker';
 import { weightTracker } from '@/features/weight/tracker';
 import type { Registry } from '@/tracker/registry';
+import { createLazyComponent } from '@/ui/lazy-module';
 
 export const registry: Registry = {
   trackers: [
@@ -21,5 +22,5 @@ export const registry: Registry = {
     gymTracker,
     cycleTracker,
   ],
-  homeNotices: [],
+  homeNotices: [createLazyComponent(() => import('@/features/backup/backup-prompt'), 'BackupPrompt')],
 };

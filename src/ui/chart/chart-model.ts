@@ -2,7 +2,7 @@ import { isInRange } from '@/domain/math';
 
 import type { ChartMarker, ChartPoint, ChartProps, ChartSeries } from './chart-props';
 
-export const MAX_LANE_COUNT = 4;
+const MAX_LANE_COUNT = 4;
 
 /** A point at its drawn position. A bar extends from `baseY` to `y`; on a line both are equal. */
 export interface PointTarget extends ChartPoint {

@@ -12,12 +12,14 @@ import {
 
 import type { NumberRange } from '@/domain/math';
 
+import { useColors } from '../theme';
 import { findTargetAt } from './hit-test';
 import { placeXLabels } from './label-placement';
 import { PlotCanvas } from './plot-canvas';
 import { PlotLabels } from './plot-labels';
 import { createPlotLayout } from './plot-layout';
 import type { PlotSize } from './plot-metrics';
+import { createPlotScene } from './plot-scene';
 import type { ChartPartProps } from './use-chart-state';
 import { clampValue } from './viewport';
 
@@ -26,7 +28,8 @@ const DRAG_THRESHOLD = 10;
 
 /** The drawing, its labels and its gestures. */
 export function ChartPlot({ chart, state, size }: ChartPartProps & { size: PlotSize }): ReactElement {
-  const { model, viewport, panChart, zoomChart, selectTarget } = state;
+  const { model, viewport, selectedTarget, panChart, zoomChart, selectTarget } = state;
+  const colors = useColors();
   // The y axis does not rescale during a pan.
   const [fixedYDomain, setFixedYDomain] = useState<NumberRange>();
   const layout = createPlotLayout({ ...chart, model, viewport, size }, fixedYDomain);
@@ -57,7 +60,7 @@ export function ChartPlot({ chart, state, size }: ChartPartProps & { size: PlotS
 
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-      <PlotCanvas chart={chart} layout={layout} xTicks={xLabels} selectedTarget={state.selectedTarget} />
+      <PlotCanvas scene={createPlotScene({ ...chart, layout, colors, xTicks: xLabels, selectedTarget })} />
       <PlotLabels layout={layout} xLabels={xLabels} referenceLine={chart.referenceLine} />
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={StyleSheet.absoluteFill} />

@@ -2,22 +2,14 @@ import { findMaximumBy, isInRange } from '@/domain/math';
 
 import { isMarker, type ChartTarget } from './chart-model';
 import type { ChartPoint } from './chart-props';
-import type { PlotLayout } from './plot-layout';
+import { getTargetPosition, type PlotLayout } from './plot-layout';
 import { clampValue } from './viewport';
 
-export const MAX_HIT_DISTANCE = 32;
+const MAX_HIT_DISTANCE = 32;
 
 /** Within a bar's column, the vertical distance only chooses between the parts of its stack. */
 const BAR_VERTICAL_WEIGHT = 0.001;
 const VERTICAL_WEIGHT = 0.5;
-
-/** Returns the pixel position of a point, of the top of a bar, or of a marker in its lane. */
-export function getTargetPosition(target: ChartTarget, { xScale, yScale, lanes }: PlotLayout): ChartPoint {
-  return {
-    x: xScale(target.x),
-    y: isMarker(target) ? (lanes[target.laneIndex]?.markerY ?? 0) : yScale(target.y),
-  };
-}
 
 /** Returns the visible target nearest to the pixel `position`, at most `MAX_HIT_DISTANCE` to either side. */
 export function findTargetAt(

@@ -1,8 +1,7 @@
 import { findMaximumBy } from '@/domain/math';
 
 import type { ChartLabel, ChartPoint, ChartProps } from './chart-props';
-import { getTargetPosition } from './hit-test';
-import { EDGE_INSET, estimateTextWidth, type PlotLayout } from './plot-layout';
+import { EDGE_INSET, estimateTextWidth, getTargetPosition, type PlotLayout } from './plot-layout';
 import { PLOT_METRICS } from './plot-metrics';
 import { clampValue } from './viewport';
 
@@ -33,9 +32,9 @@ export function placeXLabels(
   });
 }
 
-/** Returns the box beside the reference line, or at the top of its `danger` band, that covers the least data. */
+/** Returns the box on the reference line, or at the top of the plot, that covers the least data. */
 export function placeReferenceLabel(
-  { y, label, tone }: NonNullable<ChartProps['referenceLine']>,
+  { y, label }: NonNullable<ChartProps['referenceLine']>,
   layout: PlotLayout,
 ): LabelBox {
   const { bounds, textScale } = layout;
@@ -62,8 +61,8 @@ export function placeReferenceLabel(
     return cost;
   };
 
-  const candidates = [lineY - height - CLEARANCE, tone === 'danger' ? 0 : lineY + CLEARANCE]
-    .filter((top) => top >= 0 && top + height <= bounds.bottom)
+  const candidates = [lineY - height - CLEARANCE, 0]
+    .filter((top) => top >= 0)
     .flatMap((top) =>
       [0, 1, 0.5, 0.25, 0.75].map((fraction) => ({
         left: bounds.left + fraction * (bounds.right - bounds.left - width),

@@ -15,10 +15,9 @@ const useStyles = createStyles((colors) => ({
   yLabel: { position: 'absolute', textAlign: 'right' },
   box: { position: 'absolute' },
   // The width of a box is an estimate, so its text may extend beyond it.
-  boxContent: { marginHorizontal: -SPACE.lg, alignItems: 'center' },
+  boxContent: { marginHorizontal: -SPACE.md, alignItems: 'center' },
   referenceLabel: { paddingHorizontal: SPACE.xs, borderRadius: 2, overflow: 'hidden' },
   laneLabel: { position: 'absolute', marginTop: 3, paddingRight: SPACE.xs, backgroundColor: colors.surface },
-  root: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
 }));
 
 interface PlotLabelsProps extends Pick<ChartProps, 'referenceLine'> {
@@ -33,7 +32,7 @@ export function PlotLabels({ layout, xLabels, referenceLine }: PlotLabelsProps):
   const { left, right } = layout.bounds;
   const textHeight = PLOT_METRICS.textHeight * layout.textScale;
   return (
-    <View aria-hidden style={styles.root}>
+    <View aria-hidden style={StyleSheet.absoluteFill}>
       {layout.yTicks.map(({ y, label }, index) => (
         <Caption
           key={index}

@@ -2,8 +2,15 @@ import { scaleLinear, type ScaleLinear } from 'd3-scale';
 
 import { isInRange, type NumberRange } from '@/domain/math';
 
-import type { ChartModel, MarkerTarget, PointTarget, SeriesModel } from './chart-model';
-import type { ChartProps } from './chart-props';
+import {
+  isMarker,
+  type ChartModel,
+  type ChartTarget,
+  type MarkerTarget,
+  type PointTarget,
+  type SeriesModel,
+} from './chart-model';
+import type { ChartPoint, ChartProps } from './chart-props';
 import { downsamplePoints, sliceVisiblePoints, splitAtGaps } from './downsample';
 import { getPlotHeight, PLOT_METRICS, type PlotSize } from './plot-metrics';
 import { clampValue, getSpan } from './viewport';
@@ -19,13 +26,15 @@ const MIN_Y_SPAN_FRACTION = 0.04;
 const BAR_FILL_FRACTION = 0.66;
 const MAX_BAR_WIDTH = 40;
 
-export interface LayoutInput extends Pick<
-  ChartProps,
-  'barInterval' | 'maxGap' | 'referenceLine' | 'formatY'
-> {
+interface LayoutInput extends Pick<ChartProps, 'barInterval' | 'maxGap' | 'referenceLine' | 'formatY'> {
   model: ChartModel;
   viewport: NumberRange;
   size: PlotSize;
+}
+
+export interface SeriesLayout extends Pick<SeriesModel, 'shape'> {
+  /** The visible points, downsampled and split at gaps. */
+  segments: PointTarget[][];
 }
 
 export interface PlotLayout extends PlotSize {
@@ -37,15 +46,14 @@ export interface PlotLayout extends PlotSize {
   xScale: ScaleLinear<number, number>;
   yScale: ScaleLinear<number, number>;
   yTicks: { y: number; label: string }[];
-  /** The visible points of each series, downsampled and split at gaps. */
-  series: { shape: SeriesModel['shape']; segments: PointTarget[][] }[];
+  series: SeriesLayout[];
   barWidth: number;
   markers: MarkerTarget[];
   lanes: { labels: string[]; top: number; markerY: number }[];
   axisTop: number;
 }
 
-function calculateYDomain(series: PlotLayout['series'], referenceY: number | undefined): NumberRange {
+function calculateYDomain(series: SeriesLayout[], referenceY: number | undefined): NumberRange {
   let min = referenceY ?? Infinity;
   let max = referenceY ?? -Infinity;
   for (const { baseY, y } of series.flatMap(({ segments }) => segments.flat())) {
@@ -65,7 +73,16 @@ function calculateYDomain(series: PlotLayout['series'], referenceY: number | und
 
 export function estimateTextWidth(text: string, textScale: number): number {
   const narrowCount = text.match(/[\s.,:1fijlrt]/g)?.length ?? 0;
-  return (text.length - narrowCount / 2) * PLOT_METRICS.characterWidth * textScale;
+  const wideCount = text.match(/[MWmw\u2E80-\uD7AF]/g)?.length ?? 0;
+  return (text.length + (wideCount - narrowCount) / 2) * PLOT_METRICS.characterWidth * textScale;
+}
+
+/** Returns the pixel position of a point, of the top of a bar, or of a marker in its lane. */
+export function getTargetPosition(target: ChartTarget, { xScale, yScale, lanes }: PlotLayout): ChartPoint {
+  return {
+    x: xScale(target.x),
+    y: isMarker(target) ? (lanes[target.laneIndex]?.markerY ?? 0) : yScale(target.y),
+  };
 }
 
 /** The y axis fits the visible points, unless `fixedYDomain` is given. */
@@ -82,8 +99,8 @@ export function createPlotLayout(input: LayoutInput, fixedYDomain?: NumberRange)
     ),
   }));
 
-  // The band above a `danger` line gets a free row, so that its label never has to cover a value.
-  const top = (input.referenceLine?.tone === 'danger' ? textHeight : textHeight / 2) * textScale;
+  // A free row at the top takes the reference line's label if it would cover a value elsewhere.
+  const top = (input.referenceLine ? textHeight : textHeight / 2) * textScale;
   const bottom = valueAreaHeight * textScale;
   const yDomain = fixedYDomain ?? calculateYDomain(series, input.referenceLine?.y);
   const yScale = scaleLinear([yDomain.min, yDomain.max], [bottom, top]);

@@ -1,10 +1,10 @@
-import { readFile, stat } from 'node:fs/promises';
 import { globSync } from 'node:fs';
+import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
 
-import type { Job } from '@/domain/job';
+import { UNOBSERVED_JOB } from '@/domain/job';
 import { DOSE_AMOUNT_RULE } from '@/domain/medication';
 import { parseNumber } from '@/domain/number-parser';
 import { normalizeText } from '@/domain/text';
@@ -37,6 +37,7 @@ Skipped rows, unused columns and assumptions go to standard error.
   --decimal-mark point|comma
   --person ID|NAME|*          whose rows to read; * reads all
   --repeated-time first|second
+  --missing-date above|reject
   --sleep-date start|end
   --duration-format h:mm|m:ss
   --close-periods separate|join
@@ -52,6 +53,7 @@ const ANSWER_OPTIONS = {
   'date-order': STRING_OPTION,
   'decimal-mark': STRING_OPTION,
   'repeated-time': STRING_OPTION,
+  'missing-date': STRING_OPTION,
   'sleep-date': STRING_OPTION,
   'duration-format': STRING_OPTION,
   'close-periods': STRING_OPTION,
@@ -70,7 +72,6 @@ const FEATURES_DIRECTORY = path.join(__dirname, '../src/features');
 const TRACKER_IDS = globSync('*/csv-format.ts', { cwd: FEATURES_DIRECTORY })
   .map((file) => path.dirname(file))
   .sort();
-const JOB: Job = { reportProgress: () => Promise.resolve() };
 
 interface Output {
   entries: object[];
@@ -178,7 +179,7 @@ async function previewFile(): Promise<Output> {
   const file = { byteLength: (await stat(absolutePath)).size, readBytes: () => readFile(absolutePath) };
   const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: timeZoneName }).resolvedOptions();
 
-  const table = await readCsvTable(file, [format], JOB);
+  const table = await readCsvTable(file, [format], UNOBSERVED_JOB);
   const mapping = createMapping(table.headers, format, column);
   let request: ParseRequest = {
     table,
@@ -187,13 +188,13 @@ async function previewFile(): Promise<Output> {
     answers,
     context: { now: Date.now(), timeZone, medications: [] },
   };
-  let result = await parseEntries(request, JOB);
+  let result = await parseEntries(request, UNOBSERVED_JOB);
   const medicationQuestions = result.questions.filter(({ medicationName }) => medicationName);
   if (medicationQuestions.length > 0) {
     request = addMedications(request, medicationQuestions, medication, savedDose);
-    result = await parseEntries(request, JOB);
+    result = await parseEntries(request, UNOBSERVED_JOB);
   }
-  const plan = await planImport(result, request, [], JOB);
+  const plan = await planImport(result, request, [], UNOBSERVED_JOB);
   printNotes(plan, request);
   const entries = plan.entries.map(({ fields }) => {
     const { medicationId: medicationName, ...otherFields } = fields as { medicationId?: string };

@@ -1,14 +1,13 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { UNOBSERVED_JOB } from '@/domain/job';
 import { matchColumns } from '@/serialization/csv/column-matching';
 import { readCsvTable } from '@/serialization/csv/csv-table';
 import { planImport } from '@/serialization/csv/import-plan';
 import { parseEntries } from '@/serialization/csv/parse-entries';
 
 import { TEST_LOCALE, TEST_NOW } from './sqlite';
-
-export const UNOBSERVED_JOB = { reportProgress: async () => {} };
 
 export const MEDICATIONS = [
   { id: 'syrup', name: 'Syrup A', doseAmount: 5, doseUnit: 'mL', archived: false },

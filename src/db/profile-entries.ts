@@ -6,7 +6,7 @@ import type { Entry } from '@/domain/record';
 import type { QueryRunner } from './database';
 import type { EntryCursor, EntryRepository } from './entry-repository';
 
-const PAGE_SIZE = 2000;
+const PAGE_SIZE = 1000;
 
 /** Lists all of a profile's entries in one tracker, oldest first. Reports progress after each page. */
 export async function listProfileEntries<T extends Entry>(

@@ -9,7 +9,7 @@ import {
   listUnusedHeaders,
   type ColumnMapping,
 } from '@/serialization/csv/column-matching';
-import type { CsvColumn } from '@/serialization/csv/csv-format';
+import type { CsvColumn } from '@/serialization/csv/csv-column';
 import type { CsvTable } from '@/serialization/csv/csv-table';
 import type { ImportPreview } from '@/serialization/csv/import-csv';
 import { BottomSheet } from '@/ui/bottom-sheet';

@@ -1,4 +1,4 @@
-import type { CsvContext } from '@/serialization/csv/csv-format';
+import type { CsvContext } from '@/serialization/csv/row-reader';
 import type { AppSnapshot } from '@/state/app-store';
 
 export function createCsvContext({ now, timeZone, medications }: AppSnapshot, profileId: string): CsvContext {

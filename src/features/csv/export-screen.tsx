@@ -47,7 +47,6 @@ export const ExportScreen = bindProfileContext(function Export({ context }): Rea
     const nameWords = profile.name.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
     const name = `${[tracker.id, ...nameWords, context.today].join('-')}.csv`;
     await dependencies.fileExporter.exportFile({ name, mimeType: 'text/csv', chunks });
-    showToast({ message: messages.exported(toCount(entries.length)) });
   }
 
   function startExport(tracker: TrackerDefinition): void {

@@ -11,11 +11,17 @@ import { csvColumnLabels as labels } from '@/i18n/messages/csv-columns';
 import { csvAssumptions, csvQuestions, csvRowMessages as messages } from '@/i18n/messages/csv-rows';
 import { formMessages } from '@/i18n/messages/form';
 import { createInstantColumns, NOTE_COLUMN, UNIT_COLUMN } from '@/serialization/csv/common-columns';
-import { defineUnit, type CsvColumn, type CsvContext, type CsvFormat } from '@/serialization/csv/csv-format';
+import { defineUnit, type CsvColumn } from '@/serialization/csv/csv-column';
+import type { CsvFormat } from '@/serialization/csv/csv-format';
 import { memoizeFunction } from '@/serialization/csv/memoize';
 import { readNumber, requireInRange } from '@/serialization/csv/number-cells';
 import { listChoices } from '@/serialization/csv/question-log';
-import { BOOLEAN_KEYWORDS, indexKeywords, type RowReader } from '@/serialization/csv/row-reader';
+import {
+  BOOLEAN_KEYWORDS,
+  indexKeywords,
+  type RowReader,
+  type CsvContext,
+} from '@/serialization/csv/row-reader';
 import { formatInstantCells, readInstant } from '@/serialization/csv/time-cells';
 
 import { violationsSchema } from './entry-schema';

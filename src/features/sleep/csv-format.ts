@@ -5,7 +5,8 @@ import { csvColumnLabels as labels } from '@/i18n/messages/csv-columns';
 import { csvQuestions, csvRowMessages } from '@/i18n/messages/csv-rows';
 import { sleepMessages } from '@/i18n/messages/sleep';
 import { LOCAL_DATE_COLUMN, type InstantColumns } from '@/serialization/csv/common-columns';
-import type { CsvColumn, CsvFormat } from '@/serialization/csv/csv-format';
+import type { CsvColumn } from '@/serialization/csv/csv-column';
+import type { CsvFormat } from '@/serialization/csv/csv-format';
 import { readNumber } from '@/serialization/csv/number-cells';
 import { listChoices } from '@/serialization/csv/question-log';
 import type { RowReader } from '@/serialization/csv/row-reader';
@@ -98,6 +99,7 @@ export const csvFormat: CsvFormat<SleepEntry> = {
     [START[1], START[0]],
     [END[1], END[0]],
   ],
+  identifyingColumn: START[1],
   parseRow(row) {
     const range = readRange(row);
     const localDate = readLocalDate(row, range.endAt);

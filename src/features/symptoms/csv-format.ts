@@ -5,7 +5,8 @@ import { listSymptomNames, parseSymptomNames } from '@/i18n/describe-symptoms';
 import { csvColumnLabels as labels } from '@/i18n/messages/csv-columns';
 import { csvRowMessages } from '@/i18n/messages/csv-rows';
 import { createInstantColumns, NOTE_COLUMN } from '@/serialization/csv/common-columns';
-import type { CsvColumn, CsvFormat } from '@/serialization/csv/csv-format';
+import type { CsvColumn } from '@/serialization/csv/csv-column';
+import type { CsvFormat } from '@/serialization/csv/csv-format';
 import { formatInstantCells, NOON, readInstant } from '@/serialization/csv/time-cells';
 
 /** Exceeds the length of every built-in name and the longest custom labels together. */

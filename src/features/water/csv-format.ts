@@ -2,7 +2,8 @@ import { ML_PER_FLUID_OUNCE, WATER_AMOUNT_RULES, type WaterEntry } from '@/domai
 import { csvColumnLabels as labels } from '@/i18n/messages/csv-columns';
 import { unitMessages } from '@/i18n/messages/units';
 import { createInstantColumns, LOCAL_DATE_COLUMN, UNIT_COLUMN } from '@/serialization/csv/common-columns';
-import { defineUnit, type CsvColumn, type CsvFormat } from '@/serialization/csv/csv-format';
+import { defineUnit, type CsvColumn } from '@/serialization/csv/csv-column';
+import type { CsvFormat } from '@/serialization/csv/csv-format';
 import { readQuantity, requireUnit } from '@/serialization/csv/number-cells';
 import { formatInstantCells, NOON, readInstant, readLocalDate } from '@/serialization/csv/time-cells';
 

@@ -11,7 +11,8 @@ import {
 import { csvColumnLabels as labels } from '@/i18n/messages/csv-columns';
 import { csvRowMessages } from '@/i18n/messages/csv-rows';
 import { createDateColumn, NOTE_COLUMN, UNIT_COLUMN } from '@/serialization/csv/common-columns';
-import { defineUnit, type CsvColumn, type CsvFormat } from '@/serialization/csv/csv-format';
+import { defineUnit, type CsvColumn } from '@/serialization/csv/csv-column';
+import type { CsvFormat } from '@/serialization/csv/csv-format';
 import { readNumber, readQuantity, requireInRange, requireUnit } from '@/serialization/csv/number-cells';
 import type { RowReader } from '@/serialization/csv/row-reader';
 import { readDate } from '@/serialization/csv/time-cells';

@@ -18,10 +18,9 @@ export const csvMessages = {
   exportHint:
     'Choose a tracker to get a file that opens in any spreadsheet. It is not encrypted, so anyone who has it can read it.',
   exporting: 'Exporting',
-  exported: (count: Count): string => `Exported ${describeEntries(count)}.`,
   exportFailed: 'Could not export the file. Try again.',
 
-  introTitle: 'Bring your records with you',
+  introTitle: 'Bring in your records',
   intro:
     'Choose a CSV file from your own spreadsheet, or from Baby Buddy, drip, MedTimer, MyFitnessPal, Plees Tracker or Withings. You see what it holds before anything is saved.',
   chooseFile: 'Choose CSV file',

@@ -1,8 +1,8 @@
 import type { Job } from '@/domain/job';
 
-const BATCH_SIZE = 2500;
+const BATCH_SIZE = 500;
 
-/** Calls `processBatch` on consecutive slices of `items`, yielding to the event loop after each. */
+/** Calls `processBatch` on consecutive slices of `items`, reporting progress after each. */
 export async function processInBatches<T>(
   items: readonly T[],
   job: Job,

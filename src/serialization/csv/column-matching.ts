@@ -1,7 +1,7 @@
 import { findMaximumBy } from '@/domain/math';
 
 import { PERSON_COLUMN, PERSON_ID_COLUMN } from './common-columns';
-import type { CsvColumn, CsvFormat, CsvUnit } from './csv-format';
+import type { CsvColumn, ColumnLayout, CsvUnit } from './csv-column';
 import { memoizeFunction } from './memoize';
 
 /** The index, in the file, of each column that an import reads. */
@@ -51,12 +51,12 @@ export function findHeaderUnit(column: CsvColumn, header: string): CsvUnit | und
 }
 
 /** Lists every column that an import in `format` can read. */
-export function listColumns(format: CsvFormat): CsvColumn[] {
+export function listColumns(format: ColumnLayout): CsvColumn[] {
   return [...format.columns, PERSON_COLUMN, PERSON_ID_COLUMN];
 }
 
 /** Matches whole names only, with or without a unit or a remark in brackets: `Fat mass (kg)` is not `Mass`. */
-export function matchColumns(headers: readonly string[], format: CsvFormat): ColumnMapping {
+export function matchColumns(headers: readonly string[], format: ColumnLayout): ColumnMapping {
   const unclaimedHeaders = headers.map((header, index) => ({
     index,
     fullKey: toNameKey(header),
@@ -88,7 +88,7 @@ export function assignColumn(
   return new Map(index === undefined ? others : [...others, [column, index]]);
 }
 
-export function listMissingColumns(format: CsvFormat, mapping: ColumnMapping): CsvColumn[] {
+export function listMissingColumns(format: ColumnLayout, mapping: ColumnMapping): CsvColumn[] {
   return format.requiredColumns
     .filter((group) => !group.some((column) => mapping.has(column)))
     .map(([column]) => column);
@@ -100,10 +100,10 @@ export function listUnusedHeaders(headers: readonly string[], mapping: ColumnMap
 }
 
 /** Returns the format that has its required columns in `headers` and matches more of them than any other. */
-export function detectFormat(
+export function detectFormat<Format extends ColumnLayout>(
   headers: readonly string[],
-  formats: readonly CsvFormat[],
-): CsvFormat | undefined {
+  formats: readonly Format[],
+): Format | undefined {
   const candidates = formats
     .map((format) => ({ format, mapping: matchColumns(headers, format) }))
     .filter(({ format, mapping }) => listMissingColumns(format, mapping).length === 0)

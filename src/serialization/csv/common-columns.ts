@@ -1,6 +1,6 @@
 import { csvColumnLabels as labels } from '@/i18n/messages/csv-columns';
 
-import type { CsvColumn } from './csv-format';
+import type { CsvColumn } from './csv-column';
 
 /** The columns that together give an instant. Either of the first two may hold both the date and the time. */
 export type InstantColumns = readonly [date: CsvColumn, time: CsvColumn, offset: CsvColumn];

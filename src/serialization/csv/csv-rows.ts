@@ -4,6 +4,8 @@ import type { Job } from '@/domain/job';
 
 export const CSV_LIMITS = { byteLength: 100_000_000, rowCount: 1_000_000, cellCount: 25_000_000 } as const;
 
+/** Blank lines count here only. A spreadsheet can append a million of them. */
+const MAX_LINE_COUNT = 3_000_000;
 /** Also bounds the length of a row. */
 const CHUNK_LENGTH = 131_072;
 /** Each malformed row restarts the parser, so their number is bounded. */
@@ -63,7 +65,7 @@ export function parseChunk(chunk: string, delimiter: string, firstLine = 1, isLa
       if (errors.length > 0) {
         rows.push({ line, cells: [], hasUnbalancedQuote: true });
         line += 1;
-        offset = text.indexOf('\n', offset) + 1 || text.length;
+        offset += /^[^\r\n]*\r?\n?/.exec(text.slice(offset))?.[0].length ?? 0;
         return parser.abort();
       }
       if (cells.some((cell) => cell.trim() !== '')) rows.push({ line, cells });
@@ -95,7 +97,11 @@ export async function parseRows(text: string, delimiter: string, job: Job): Prom
       if (row.hasUnbalancedQuote) malformedRowCount += 1;
       if (malformedRowCount > MAX_MALFORMED_ROWS) throw new CsvFileError('malformed', row.line);
     }
-    if (rows.length > CSV_LIMITS.rowCount + 1 || cellCount > CSV_LIMITS.cellCount)
+    if (
+      rows.length > CSV_LIMITS.rowCount + 1 ||
+      chunk.nextLine > MAX_LINE_COUNT ||
+      cellCount > CSV_LIMITS.cellCount
+    )
       throw new CsvFileError('tooLarge');
     await job.reportProgress(Math.min(1, offset / text.length));
   }

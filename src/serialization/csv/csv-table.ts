@@ -1,10 +1,11 @@
-import type { Job } from '@/domain/job';
+import { createSubJob, type Job } from '@/domain/job';
 import { calculateSum, findMaximumBy } from '@/domain/math';
 import { csvColumnLabels } from '@/i18n/messages/csv-columns';
 import type { PickedFile } from '@/ports/files';
 
+import { processInBatches } from './batches';
 import { matchColumns } from './column-matching';
-import type { CsvFormat } from './csv-format';
+import type { ColumnLayout } from './csv-column';
 import { CSV_LIMITS, CsvFileError, parseChunk, parseRows, type CsvRow } from './csv-rows';
 
 export interface CsvTable {
@@ -29,7 +30,7 @@ function isDataRow({ cells }: CsvRow): boolean {
 /** Returns the row with the most known column names or, without two of them, the first of the widest rows. */
 function findHeader(
   rows: readonly CsvRow[],
-  formats: readonly CsvFormat[],
+  formats: readonly ColumnLayout[],
 ): { index: number; matchCount: number } {
   const candidates = rows.slice(0, SAMPLE_ROW_COUNT).map(({ cells }, index) => {
     const names = cells.slice(0, MAX_COLUMN_COUNT).filter((cell) => cell.trim() !== '');
@@ -42,7 +43,7 @@ function findHeader(
 }
 
 /** Prefers the delimiter that reveals the most known column names, then the one that splits the most rows. */
-function detectDelimiter(text: string, formats: readonly CsvFormat[]): string {
+function detectDelimiter(text: string, formats: readonly ColumnLayout[]): string {
   const sample = text.slice(0, SAMPLE_LENGTH);
   return findMaximumBy(DELIMITERS, (delimiter) => {
     const rows = parseChunk(sample, delimiter).rows.slice(0, SAMPLE_ROW_COUNT);
@@ -62,13 +63,13 @@ function decodeText(bytes: Uint8Array): string {
 /** Reads `file` as a table, using the column names of `formats` to find its header. Throws `CsvFileError`. */
 export async function readCsvTable(
   file: Pick<PickedFile, 'byteLength' | 'readBytes'>,
-  formats: readonly CsvFormat[],
+  formats: readonly ColumnLayout[],
   job: Job,
 ): Promise<CsvTable> {
   if (file.byteLength > CSV_LIMITS.byteLength) throw new CsvFileError('tooLarge');
   const text = decodeText(await file.readBytes());
   const delimiter = detectDelimiter(text, formats);
-  const rows = await parseRows(text, delimiter, job);
+  const rows = await parseRows(text, delimiter, createSubJob(job, 0, 0.9));
   const { index, matchCount } = findHeader(rows, formats);
   const headerRow = rows[index];
   if (!headerRow) throw new CsvFileError('empty');
@@ -76,10 +77,14 @@ export async function readCsvTable(
 
   const hasHeader = matchCount > 0 || !isDataRow(headerRow);
   const dataRows = hasHeader ? rows.slice(index + 1) : rows;
+  const nonEmptyIndexes = new Set<number>();
+  await processInBatches(dataRows, createSubJob(job, 0.9, 1), (batch) => {
+    for (const { cells } of batch)
+      cells.forEach((cell, columnIndex) => cell.trim() && nonEmptyIndexes.add(columnIndex));
+  });
   const headers = headerRow.cells.map((cell, columnIndex) => {
     if (hasHeader && cell.trim() !== '') return cell.trim();
-    const hasValues = dataRows.some(({ cells }) => cells[columnIndex]?.trim());
-    return hasValues ? csvColumnLabels.unnamed(columnIndex + 1) : '';
+    return nonEmptyIndexes.has(columnIndex) ? csvColumnLabels.unnamed(columnIndex + 1) : '';
   });
   return { delimiter, headers, preambleRows: hasHeader ? rows.slice(0, index) : [], rows: dataRows };
 }

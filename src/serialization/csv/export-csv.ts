@@ -5,7 +5,8 @@ import type { Entry } from '@/domain/record';
 
 import { processInBatches } from './batches';
 import { PERSON_COLUMN } from './common-columns';
-import type { CsvContext, CsvFormat, ExportCell } from './csv-format';
+import type { CsvFormat, ExportCell } from './csv-format';
+import type { CsvContext } from './row-reader';
 import { escapeSpreadsheetText } from './spreadsheet-text';
 import { TimeZoneCache } from './time-zone-cache';
 

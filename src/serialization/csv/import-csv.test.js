@@ -1,8 +1,8 @@
 import { registry } from '@/bootstrap/registry';
 import { profileRepository } from '@/db/repositories';
-import { JobCancelledError } from '@/domain/job';
+import { JobCancelledError, UNOBSERVED_JOB } from '@/domain/job';
 
-import { createImportRequest, UNOBSERVED_JOB } from '../../../test/csv';
+import { createImportRequest } from '../../../test/csv';
 import { expectAtomicOperation } from '../../../test/fault-injection';
 import { createTestDatabase, dumpDatabase } from '../../../test/sqlite';
 import { commitImport, previewImport } from './import-csv';

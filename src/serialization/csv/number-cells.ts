@@ -1,10 +1,10 @@
 import { isInRange, roundToDecimals, type NumberRange } from '@/domain/math';
-import { parseNumber, type NumberParseResult } from '@/domain/number-parser';
+import { parseNumber, type NumberParseResult, type NumberRule } from '@/domain/number-parser';
 import { csvQuestions, csvRowMessages as messages } from '@/i18n/messages/csv-rows';
 
 import { findUnit } from './column-matching';
 import { NOTE_COLUMN, UNIT_COLUMN } from './common-columns';
-import type { CsvColumn, CsvUnit } from './csv-format';
+import type { CsvColumn, CsvUnit } from './csv-column';
 import { listChoices } from './question-log';
 import type { RowReader } from './row-reader';
 
@@ -31,18 +31,21 @@ function isSplitAtDecimalComma(row: RowReader, column: CsvColumn): boolean {
   );
 }
 
-/** Parses `text`, which is the cell of `column` or a part of it. */
+/** Parses `text`, which is the cell of `column` or a part of it. The caller rounds excess decimals. */
 export function readNumber(
   row: RowReader,
   column: CsvColumn,
-  { min, max }: NumberRange,
+  { min, max, maxDecimals }: NumberRule,
   text = row.getCell(column),
   unitLabel = '',
 ): number {
   if (isSplitAtDecimalComma(row, column)) row.rejectCell(column, messages.splitNumber);
   const range = { min, max };
   let result = parseCellNumber(text, range);
-  if (result.status === 'ambiguous') {
+  // In an integer field `1,200` is 1200, unless other numbers in the file have a decimal comma.
+  const groupMark = maxDecimals === 0 ? /^[1-9]\d?([.,])\d{3}$/.exec(text)?.[1] : undefined;
+  if (groupMark) row.questionLog.addEvidence('decimal-mark', groupMark === ',' ? 'point' : 'comma');
+  if (groupMark || result.status === 'ambiguous') {
     const mark = row.requireAnswer('decimal-mark', () => ({
       prompt: csvQuestions.decimalMark(text),
       choices: listChoices(csvQuestions.decimalMarks),

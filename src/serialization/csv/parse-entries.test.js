@@ -1,4 +1,6 @@
-import { createImportRequest, parseCsv, planRequest, UNOBSERVED_JOB } from '../../../test/csv';
+import { UNOBSERVED_JOB } from '@/domain/job';
+
+import { createImportRequest, parseCsv, planRequest } from '../../../test/csv';
 import { assignColumn } from './column-matching';
 import { CSV_LIMITS } from './csv-rows';
 import { readCsvTable } from './csv-table';
@@ -31,13 +33,13 @@ describe('file structure', () => {
     expect(rejected).toMatchObject([{ line: 1402 }]);
   });
 
-  test('an unbalanced quote costs only its own line', async () => {
-    const plan = await parseCsv('temperature', CLEAN_TEXT.replace('b"', 'b'));
+  test.each(['\n', '\r'])('an unbalanced quote rejects only its own line, ended by %j', async (lineEnd) => {
+    const plan = await parseCsv('temperature', CLEAN_TEXT.replace('b"', 'b').replaceAll('\n', lineEnd));
     expect(plan).toMatchObject({ entries: [{ lines: [3] }], rejected: [{ line: 2 }] });
   });
 
   test.each(['Datum;Gewicht\n2025-01-15;70,5 kg', '2025-01-15;70,5 kg'])(
-    'columns of %j can be matched by hand',
+    'columns of %j can be matched manually',
     async (text) => {
       const request = await createImportRequest('weight', text);
       const { missingColumns } = await planRequest(request);
@@ -146,6 +148,22 @@ test.each([
 test('rows that imply different date orders leave the question open', async () => {
   const { questions } = await parseCsv('weight', 'Date,kg\n13/01/2025,9\n01/14/2025,9\n01/02/2025,9');
   expect(questions.map(({ id, answer }) => [id, answer])).toEqual([['date-order', undefined]]);
+});
+
+test('a grouped number in an integer field is whole, unless the file has decimal commas', async () => {
+  const text = 'Date;Calories\n2025-01-15;1,200\n2025-01-16;12,000';
+  expect(await parseCsv('calories', text)).toMatchObject({
+    fields: [{ calories: 1200 }],
+    rejected: [{ line: 3 }],
+  });
+  expect((await parseCsv('calories', `${text}\n2025-01-17;80,4`)).fields).toMatchObject([{ calories: 80 }]);
+});
+
+test('a row without a date takes the one above only if the user says so', async () => {
+  const text = 'Date,Time,ml\n2025-01-14,08:00,1\n2025-01-15,08:00,2\n,09:00,3\n\n,10:00,4';
+  expect((await parseCsv('water', text)).fields).toHaveLength(2);
+  const { fields } = await parseCsv('water', text, { 'missing-date': 'above' });
+  expect(fields.at(-1)).toMatchObject({ amountMl: 4, loggedAt: Date.parse('2025-01-15T09:00Z') });
 });
 
 test('bleeding that resumes within a week is a new period unless the user joins it', async () => {

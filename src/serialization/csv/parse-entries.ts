@@ -3,13 +3,14 @@ import { csvRowMessages as messages } from '@/i18n/messages/csv-rows';
 
 import { processInBatches } from './batches';
 import { listMissingColumns, type ColumnMapping } from './column-matching';
-import type { CsvColumn, CsvContext, CsvFormat, ParsedEntry } from './csv-format';
+import type { CsvColumn } from './csv-column';
+import type { CsvFormat, ParsedEntry } from './csv-format';
 import type { CsvRow } from './csv-rows';
 import type { CsvTable } from './csv-table';
 import { listExportHeaders } from './export-csv';
 import { PersonFilter } from './person-filter';
 import { QuestionLog, type Answers, type Question } from './question-log';
-import { RowInterruption, RowReader } from './row-reader';
+import { RowInterruption, RowReader, type CsvContext } from './row-reader';
 
 export interface ParseRequest {
   table: CsvTable;

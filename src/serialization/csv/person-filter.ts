@@ -51,7 +51,7 @@ export class PersonFilter {
     }));
     const { id, name } = this.readPerson();
     if (answer !== EVERYONE && this.toKey(id || name) !== this.toKey(answer))
-      this.row.skipRow(csvRowMessages.otherPerson);
+      this.row.skipRow(id || name ? csvRowMessages.otherPerson : csvRowMessages.noPerson);
   }
 
   private readPerson(): { id: string; name: string } {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 
 import { FLOWS } from '@/domain/cycle';
+import { UNOBSERVED_JOB } from '@/domain/job';
 import { addDays } from '@/domain/local-date';
 import { MEAL_TYPES } from '@/domain/meal';
 import { getSleepDates } from '@/domain/sleep';
@@ -12,14 +13,7 @@ import { fromPoundsAndOunces, toKilograms } from '@/domain/weight';
 import { toLocalDate } from '@/domain/zoned-time';
 import { parseSymptomNames } from '@/i18n/describe-symptoms';
 
-import {
-  createImportRequest,
-  loadTracker,
-  MEDICATIONS,
-  parseCsv,
-  planRequest,
-  UNOBSERVED_JOB,
-} from '../../../test/csv';
+import { createImportRequest, loadTracker, MEDICATIONS, parseCsv, planRequest } from '../../../test/csv';
 import { TEST_NOW } from '../../../test/sqlite';
 import { CsvFileError } from './csv-rows';
 import { encodeCsv } from './export-csv';

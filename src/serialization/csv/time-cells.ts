@@ -14,7 +14,7 @@ import { csvAssumptions, csvQuestions, csvRowMessages as messages } from '@/i18n
 import { formMessages } from '@/i18n/messages/form';
 
 import { LOCAL_DATE_COLUMN, type InstantColumns } from './common-columns';
-import type { CsvColumn } from './csv-format';
+import type { CsvColumn } from './csv-column';
 import { parseUtcOffset, splitDateTime } from './date-time-parser';
 import { listChoices } from './question-log';
 import type { RowReader } from './row-reader';
@@ -48,8 +48,11 @@ function resolveDate(row: RowReader, column: CsvColumn, dateText: string): Local
   return candidate.date < MIN_DATE ? row.rejectCell(column, formMessages.dateTooEarly) : candidate.date;
 }
 
-function readDateTimeCell(row: RowReader, column: CsvColumn): Partial<WallClockTime> {
-  const text = row.getCell(column);
+function readDateTimeCell(
+  row: RowReader,
+  column: CsvColumn,
+  text = row.getCell(column),
+): Partial<WallClockTime> {
   if (text === '') return {};
   const parts = splitDateTime(text) ?? row.rejectCell(column, messages.malformedDateTime);
   if (parts.assumption) row.assumptions.push(csvAssumptions[parts.assumption]);
@@ -116,6 +119,17 @@ export function resolveInstant(
   return isFutureInstant(instant, row.context.now) ? row.rejectRow(futureReason) : instant;
 }
 
+/** In a handwritten log, often only the first row of a day has the date. */
+function readDateAbove(row: RowReader, column: CsvColumn): LocalDate | undefined {
+  const text = row.findCellAbove(column);
+  if (text === undefined) return undefined;
+  const answer = row.requireAnswer('missing-date', () => ({
+    prompt: csvQuestions.missingDate,
+    choices: listChoices(csvQuestions.missingDates),
+  }));
+  return answer === 'above' ? readDateTimeCell(row, column, text).date : undefined;
+}
+
 /** The time of day for a row that has none, and the sentence that tells the user so. */
 interface DefaultTime {
   time: LocalTime;
@@ -127,7 +141,8 @@ export const NOON: DefaultTime = { time: '12:00', assumption: csvAssumptions.noo
 /** Without `defaultTime`, a row that has no time of day is rejected. */
 export function readInstant(row: RowReader, columns: InstantColumns, defaultTime?: DefaultTime): Instant {
   const [dateColumn, timeColumn] = columns;
-  const { date, timeMs, offsetMs } = readWallClockTime(row, columns);
+  const { date: ownDate, timeMs, offsetMs } = readWallClockTime(row, columns);
+  const date = ownDate ?? (timeMs === undefined ? undefined : readDateAbove(row, dateColumn));
   if (date === undefined)
     return row.rejectCell(row.hasColumn(dateColumn) ? dateColumn : timeColumn, messages.missingDate);
   if (timeMs !== undefined) return resolveInstant(row, { date, timeMs, offsetMs });

@@ -26,10 +26,6 @@ import { clampValue } from './viewport';
 /** The distance in pixels at which a touch becomes a pan of the chart or a scroll of its list. */
 const DRAG_THRESHOLD = 10;
 
-// In a browser, each render resets a handler to this config and discards the detector's `touchAction`.
-// The default, `none`, would block scrolling.
-const GESTURE_CONFIG = { runOnJS: true, touchAction: 'pan-y' } as const;
-
 /** The drawing, its labels and its gestures. */
 export function ChartPlot({ chart, state, size }: ChartPartProps & { size: PlotSize }): ReactElement {
   const { model, viewport, selectedTarget, panChart, zoomChart, selectTarget } = state;
@@ -40,9 +36,9 @@ export function ChartPlot({ chart, state, size }: ChartPartProps & { size: PlotS
   const xLabels = placeXLabels(chart.listXTicks, layout);
   const { left, right } = layout.bounds;
 
+  // Always enabled: in a browser, toggling `enabled` resets `touchAction` to `none`, which blocks scrolling.
   const pan = usePanGesture({
-    ...GESTURE_CONFIG,
-    enabled: state.isZoomed,
+    runOnJS: true,
     averageTouches: true,
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
@@ -51,12 +47,12 @@ export function ChartPlot({ chart, state, size }: ChartPartProps & { size: PlotS
     onFinalize: () => setFixedYDomain(undefined),
   });
   const pinch = usePinchGesture({
-    ...GESTURE_CONFIG,
+    runOnJS: true,
     onUpdate: ({ scaleChange, focalX }) =>
       zoomChart(scaleChange, clampValue((focalX - left) / (right - left), 0, 1)),
   });
   const tap = useTapGesture({
-    ...GESTURE_CONFIG,
+    runOnJS: true,
     maxDistance: DRAG_THRESHOLD,
     onActivate: (position) => selectTarget(findTargetAt(model.targets, position, layout)),
   });
@@ -66,7 +62,7 @@ export function ChartPlot({ chart, state, size }: ChartPartProps & { size: PlotS
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <PlotCanvas scene={createPlotScene({ ...chart, layout, colors, xTicks: xLabels, selectedTarget })} />
       <PlotLabels layout={layout} xLabels={xLabels} referenceLine={chart.referenceLine} />
-      <GestureDetector gesture={gesture} touchAction={GESTURE_CONFIG.touchAction}>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={StyleSheet.absoluteFill} />
       </GestureDetector>
     </GestureHandlerRootView>

@@ -5,7 +5,7 @@ import { useColorScheme } from 'react-native';
 import type { ThemePreference } from '@/domain/settings';
 import type { AppWindow } from '@/ports/app-window';
 import { PALETTES } from '@/ui/palette';
-import { ThemeProvider } from '@/ui/theme';
+import { ColorSchemeContext } from '@/ui/theme';
 
 interface AppThemeProps {
   appWindow: AppWindow;
@@ -22,9 +22,9 @@ export function AppTheme({ appWindow, preference, children }: AppThemeProps): Re
     appWindow.hideSplashScreen?.();
   }, [appWindow, preference, scheme]);
   return (
-    <ThemeProvider scheme={scheme}>
+    <ColorSchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {children}
-    </ThemeProvider>
+    </ColorSchemeContext>
   );
 }

@@ -9,7 +9,7 @@ import { RegistryContext } from '@/tracker/registry';
 import { FONT_ASSETS } from '@/ui/fonts';
 
 import { AppTheme } from './app-theme';
-import { registry } from './registry';
+import { registrySource } from './registry-source';
 import { startStore } from './start-store';
 import { StartupErrorScreen } from './startup-error-screen';
 import { useBackgroundTasks } from './use-background-tasks';
@@ -30,7 +30,7 @@ function RunningApp({ routeContext }: { routeContext: RouteContext }): ReactElem
   useBackgroundTasks(routeContext);
   return (
     <AppTheme appWindow={useAppStore().dependencies.appWindow} preference={useAppSnapshot().settings.theme}>
-      <RegistryContext value={registry}>
+      <RegistryContext value={registrySource}>
         <Router context={routeContext} />
       </RegistryContext>
     </AppTheme>

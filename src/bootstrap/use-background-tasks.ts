@@ -4,7 +4,7 @@ import { runPendingVacuum } from '@/db/erase';
 import { useAppStore } from '@/state/app-context';
 import { preloadLazyModules } from '@/ui/lazy-module';
 
-const BACKGROUND_DELAY_MS = 600;
+const BACKGROUND_DELAY_MS = 1500;
 
 /** Once the first screen is up, loads the code of all other screens and finishes an interrupted VACUUM. */
 export function useBackgroundTasks(routeContext: { keys(): string[]; (key: string): unknown }): void {

@@ -12,7 +12,7 @@ import { trackerMessages } from '@/i18n/messages/tracker';
 import { usePagedQuery, type PageLoader } from '@/state/use-paged-query';
 import type { HeadlineProps } from '@/ui/headline';
 import { Row } from '@/ui/layout';
-import { columnStyles } from '@/ui/screen';
+import { columnStyles } from '@/ui/screen-frame';
 import { Caption, Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
 import { SPACE } from '@/ui/tokens';

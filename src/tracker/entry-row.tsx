@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, type ReactElement, type RefObject } from 'react';
+import { compareStructural } from 'mobx';
+import { memo, useRef, type ReactElement, type RefObject } from 'react';
 import { View } from 'react-native';
 
 import type { Entry } from '@/domain/record';
@@ -54,7 +55,7 @@ const useStyles = createStyles((colors) => ({
 }));
 
 /** One entry of a history. Pressing it opens the edit form. */
-export function EntryRow({
+export const EntryRow = memo(function EntryRow({
   tracker,
   context,
   entry,
@@ -93,10 +94,10 @@ export function EntryRow({
       )}
     </View>
   );
-}
+}, compareStructural);
 
 /** A row that a swipe or its button deletes, with Undo. It renders before the gesture code has loaded. */
-export function DeletableEntryRow(props: EntryRowProps): ReactElement {
+export const DeletableEntryRow = memo(function DeletableEntryRow(props: EntryRowProps): ReactElement {
   const swipe = useLazyModule(swipeModule);
   const writer = useEntryWriter(props);
   const deleteEntry = (): void => writer.deleteEntry(props.entry);
@@ -108,4 +109,4 @@ export function DeletableEntryRow(props: EntryRowProps): ReactElement {
       {row}
     </swipe.SwipeToDelete>
   );
-}
+}, compareStructural);

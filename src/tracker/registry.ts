@@ -1,5 +1,10 @@
-import { createContext, use, type ComponentType } from 'react';
+import { createContext, use, type ComponentType, type ReactElement } from 'react';
 
+import type { QueryRunner } from '@/db/database';
+import type { LazyModule } from '@/ui/lazy-module';
+import { useRequiredContext } from '@/ui/use-required-context';
+
+import type { ProfileContext } from './profile-context';
 import type { TrackerDefinition } from './tracker-definition';
 
 /** What features offer to each other without importing each other. `bootstrap` assembles it. */
@@ -10,8 +15,22 @@ export interface Registry {
   homeNotices: readonly ComponentType[];
 }
 
-export const RegistryContext = createContext<Registry>({ trackers: [], homeNotices: [] });
+/** The part of one tracker that Home shows before the registry has loaded. */
+export interface LeadCard<Summary = unknown> {
+  id: string;
+  loadSummary(db: QueryRunner, context: ProfileContext): Promise<Summary>;
+  Card(props: { context: ProfileContext; summary: Summary }): ReactElement;
+}
 
+export interface RegistrySource {
+  leadCard: LeadCard;
+  registryModule: LazyModule<Registry>;
+}
+
+export const RegistryContext = createContext<RegistrySource | undefined>(undefined);
+
+/** Suspends if a link opened the screen before the registry had loaded. */
 export function useRegistry(): Registry {
-  return use(RegistryContext);
+  const { registryModule } = useRequiredContext(RegistryContext);
+  return registryModule.value ?? use(registryModule.loadValue());
 }

@@ -16,18 +16,16 @@ import { createAddAction } from './tracker-actions';
 import type { TrackerCardProps, TrackerProps } from './tracker-definition';
 
 interface TrackerCardFrameProps extends TrackerProps {
-  /** Undefined shows the empty state; null leaves the content to `children`. */
-  headline: HeadlineProps | undefined | null;
+  /** Undefined shows the empty state. */
+  headline: HeadlineProps | undefined;
   size?: keyof typeof CARD_BASES;
   /** False where Home's footer already has the button. */
   hasAddButton?: boolean;
-  /** Defaults to the tracker's own screen. */
-  pathname?: string;
   /** Controls and notices below the pressable area. */
   children?: ReactNode;
 }
 
-const CARD_BASES = { small: 150, medium: 400, large: 900 } as const;
+const CARD_BASES = { small: 150, medium: 400 } as const;
 
 const styles = StyleSheet.create({
   target: { flexGrow: 1 },
@@ -41,22 +39,28 @@ export function TrackerCard({
   headline,
   size = 'small',
   hasAddButton = true,
-  pathname = `/${tracker.id}`,
   children,
 }: TrackerCardFrameProps): ReactElement {
   return (
     <Card flexGrow={1} flexShrink={1} flexBasis={scaleWithText(CARD_BASES[size])}>
-      <Touchable style={styles.target} onPress={() => navigateForProfile(pathname, context.profileId)}>
-        <CardHeader title={tracker.title} icon={tracker.icon} accent={tracker.accent} />
-        {headline !== null && (
-          <CardSection>
-            {headline ? (
-              <Headline variant={size === 'small' ? 'value' : 'headline'} {...headline} />
-            ) : (
-              <Caption>{trackerMessages.emptyCard}</Caption>
-            )}
-          </CardSection>
-        )}
+      <Touchable
+        style={styles.target}
+        onPress={() => navigateForProfile(`/${tracker.id}`, context.profileId)}
+      >
+        <CardHeader
+          title={tracker.title}
+          icon={tracker.icon}
+          accent={tracker.accent}
+          hasChevron={!hasAddButton}
+        />
+
+        <CardSection>
+          {headline ? (
+            <Headline variant={size === 'small' ? 'value' : 'headline'} {...headline} />
+          ) : (
+            <Caption>{trackerMessages.emptyCard}</Caption>
+          )}
+        </CardSection>
       </Touchable>
       {hasAddButton && (
         <View style={styles.addButton}>

@@ -11,6 +11,7 @@ import { commonMessages } from '@/i18n/messages/common';
 
 import { IconButton } from './button';
 import { Column, Row } from './layout';
+import { TamaguiScope } from './tamagui-scope';
 import { Text } from './text';
 import { RADIUS, SPACE } from './tokens';
 import { useReducedMotion } from './use-reduced-motion';
@@ -37,35 +38,37 @@ export function BottomSheet({
   const duration = useReducedMotion() ? 0 : 140;
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onDismiss}>
-      <Configuration animationDriver={animationDriver}>
-        <Sheet
-          open
-          snapPointsMode="fit"
-          dismissOnSnapToBottom
-          transitionConfig={{ type: 'timing', duration }}
-          onOpenChange={(isOpen: boolean) => isOpen || onDismiss()}
-        >
-          <Sheet.Overlay backgroundColor="scrim" />
-          <Sheet.Container
-            backgroundColor="surface"
-            maxWidth={520}
-            marginHorizontal="auto"
-            borderTopLeftRadius={2 * RADIUS}
-            borderTopRightRadius={2 * RADIUS}
-            paddingBottom={insets.bottom + SPACE.sm}
+      <TamaguiScope>
+        <Configuration animationDriver={animationDriver}>
+          <Sheet
+            open
+            snapPointsMode="fit"
+            dismissOnSnapToBottom
+            transitionConfig={{ type: 'timing', duration }}
+            onOpenChange={(isOpen: boolean) => isOpen || onDismiss()}
           >
-            <Row style={styles.header}>
-              <Text variant="heading" headingLevel={2}>
-                {title}
-              </Text>
-              <IconButton icon={X} label={commonMessages.close} onPress={onDismiss} />
-            </Row>
-            <Sheet.ScrollView maxHeight={height * 0.7}>
-              <Column style={styles.content}>{children}</Column>
-            </Sheet.ScrollView>
-          </Sheet.Container>
-        </Sheet>
-      </Configuration>
+            <Sheet.Overlay backgroundColor="scrim" />
+            <Sheet.Container
+              backgroundColor="surface"
+              maxWidth={520}
+              marginHorizontal="auto"
+              borderTopLeftRadius={2 * RADIUS}
+              borderTopRightRadius={2 * RADIUS}
+              paddingBottom={insets.bottom + SPACE.sm}
+            >
+              <Row style={styles.header}>
+                <Text variant="heading" headingLevel={2}>
+                  {title}
+                </Text>
+                <IconButton icon={X} label={commonMessages.close} onPress={onDismiss} />
+              </Row>
+              <Sheet.ScrollView maxHeight={height * 0.7}>
+                <Column style={styles.content}>{children}</Column>
+              </Sheet.ScrollView>
+            </Sheet.Container>
+          </Sheet>
+        </Configuration>
+      </TamaguiScope>
     </Modal>
   );
 }

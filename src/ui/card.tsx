@@ -1,15 +1,11 @@
-import { styled, View as TamaguiView } from '@tamagui/core';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { styled, View } from '@tamagui/core';
 
-import { Icon, type IconGlyph } from './icon';
-import type { AccentColor, Tone } from './palette';
-import { Text } from './text';
-import { createStyles, useFillColors } from './theme';
-import { RADIUS, SPACE, TARGET_SIZE } from './tokens';
+import { RADIUS } from './tokens';
+
+export { CardHeader, CardSection } from './card-parts';
 
 /** A label: a bordered surface that holds a `CardHeader` and `CardSection`s. */
-export const Card = styled(TamaguiView, {
+export const Card = styled(View, {
   position: 'relative',
   backgroundColor: 'surface',
   borderColor: 'rule',
@@ -17,54 +13,3 @@ export const Card = styled(TamaguiView, {
   borderWidth: 1,
   borderRadius: RADIUS,
 });
-
-const useStyles = createStyles((colors) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingRight: TARGET_SIZE - SPACE.sm },
-  tab: {
-    width: 38,
-    height: 38,
-    margin: -1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    alignSelf: 'flex-start',
-    borderTopLeftRadius: RADIUS,
-    borderBottomRightRadius: RADIUS,
-  },
-  section: { padding: SPACE.md, gap: SPACE.sm },
-  ruled: { borderTopWidth: 1, borderTopColor: colors.rule },
-}));
-
-export function CardHeader({
-  title,
-  icon,
-  accent,
-}: {
-  title: string;
-  icon: IconGlyph;
-  accent: AccentColor;
-}): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.header}>
-      <View style={[styles.tab, useFillColors()[accent]]}>
-        <Icon glyph={icon} color="inverse" />
-      </View>
-      <Text variant="label">{title}</Text>
-    </View>
-  );
-}
-
-interface CardSectionProps {
-  /** Draws a rule above the section. */
-  isRuled?: boolean;
-  tone?: Tone;
-  children: ReactNode;
-}
-
-export function CardSection({ isRuled, tone, children }: CardSectionProps): ReactElement {
-  const styles = useStyles();
-  const fills = useFillColors();
-  return (
-    <View style={[styles.section, tone && fills[`${tone}Tint`], isRuled && styles.ruled]}>{children}</View>
-  );
-}

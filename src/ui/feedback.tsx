@@ -1,10 +1,11 @@
-import { createContext, use, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { commonMessages } from '@/i18n/messages/common';
 
 import { Button, type Action } from './button';
 import { Dialog } from './dialog';
 import { Text } from './text';
+import { useRequiredContext } from './use-required-context';
 
 export interface Toast {
   message: string;
@@ -82,7 +83,5 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
 }
 
 export function useFeedback(): Feedback {
-  const feedback = use(FeedbackContext);
-  if (!feedback) throw new Error('The component is rendered outside FeedbackProvider');
-  return feedback;
+  return useRequiredContext(FeedbackContext);
 }

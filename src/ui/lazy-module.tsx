@@ -12,7 +12,17 @@ export function createLazyModule<T>(
   importValue: () => Promise<T>,
   { isPreloaded = true } = {},
 ): LazyModule<T> {
-  const lazyModule: LazyModule<T> = { loadValue: async () => (lazyModule.value ??= await importValue()) };
+  let request: Promise<T> | undefined;
+  const lazyModule: LazyModule<T> = {
+    loadValue: () =>
+      (request ??= importValue().then(
+        (value) => (lazyModule.value = value),
+        (error: unknown) => {
+          request = undefined;
+          throw error;
+        },
+      )),
+  };
   if (isPreloaded) preloadQueue.push(lazyModule);
   return lazyModule;
 }
@@ -24,14 +34,14 @@ export async function preloadLazyModules(): Promise<void> {
 }
 
 /** Returns undefined until `lazyModule` has loaded. Throws to the error boundary if loading fails. */
-export function useLazyModule<T>(lazyModule: LazyModule<T>): T | undefined {
+export function useLazyModule<T>(lazyModule: LazyModule<T>, shouldLoad = true): T | undefined {
   const [, forceRender] = useReducer((count: number) => count + 1, 0);
   const [failure, setFailure] = useState<{ error: unknown }>();
   const { value } = lazyModule;
   useEffect(() => {
-    if (value === undefined)
+    if (shouldLoad && value === undefined)
       lazyModule.loadValue().then(forceRender, (error: unknown) => setFailure({ error }));
-  }, [lazyModule, value]);
+  }, [lazyModule, shouldLoad, value]);
   if (failure) throw failure.error;
   return value;
 }

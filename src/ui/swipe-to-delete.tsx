@@ -1,7 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
 
 import { Icon } from './icon';
 import { createStyles } from './theme';
@@ -33,9 +38,8 @@ const useStyles = createStyles((colors) => ({
 export function SwipeToDelete({ onSwipingChange, onDelete, children }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const [distance, setDistance] = useState(0);
-  const gesture = usePanGesture({
+  const config: PanGestureConfig = {
     disableReanimated: true,
-    touchAction: 'pan-y',
     activeOffsetX: -ACTIVATION_DISTANCE,
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onActivate: () => onSwipingChange(true),
@@ -46,7 +50,9 @@ export function SwipeToDelete({ onSwipingChange, onDelete, children }: SwipeToDe
       // A swipe with a mouse is followed by a click, which must still count as part of it.
       setTimeout(() => onSwipingChange(false));
     },
-  });
+  };
+  // In a browser, each render discards the detector's own `touchAction`, and the default blocks scrolling.
+  const gesture = usePanGesture(Object.assign(config, { touchAction: 'pan-y' }));
   return (
     <GestureHandlerRootView style={styles.root}>
       {distance > 0 && (

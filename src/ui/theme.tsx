@@ -1,36 +1,12 @@
-import { createTamagui, TamaguiProvider } from '@tamagui/core';
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, use } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 
 import { PALETTES, type AccentColor, type Colors, type ColorScheme } from './palette';
 
-const ColorSchemeContext = createContext<ColorScheme>('light');
+export const ColorSchemeContext = createContext<ColorScheme>('light');
 
 /** The colour of primary buttons and selected choices: the colour of the screen's profile, if it has one. */
 export const AccentContext = createContext<AccentColor | 'ink'>('ink');
-
-function toTamaguiTheme({ ground, ink, surface, rule, scrim }: Colors): Record<string, string> {
-  return { background: ground, color: ink, surface, rule, scrim };
-}
-
-const tamaguiConfig = createTamagui({
-  themes: { light: toTamaguiTheme(PALETTES.light), dark: toTamaguiTheme(PALETTES.dark) },
-  settings: { disableSSR: true },
-});
-
-export function ThemeProvider({
-  scheme,
-  children,
-}: {
-  scheme: ColorScheme;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <TamaguiProvider config={tamaguiConfig} defaultTheme={scheme}>
-      <ColorSchemeContext value={scheme}>{children}</ColorSchemeContext>
-    </TamaguiProvider>
-  );
-}
 
 export function useThemeScheme(): ColorScheme {
   return use(ColorSchemeContext);

@@ -1,6 +1,3 @@
-import Pill from 'lucide-react-native/icons/pill';
-
-import { listActiveMedicationStatuses } from '@/db/dose-queries';
 import { doseRepository } from '@/db/repositories';
 import { joinDetails } from '@/i18n/date-formatter';
 import { describeDose, describeViolation } from '@/i18n/describe-dose';
@@ -8,14 +5,11 @@ import { doseMessages } from '@/i18n/messages/doses';
 import { defineTracker } from '@/tracker/tracker-definition';
 import { createLazyComponent } from '@/ui/lazy-module';
 
-import { MedicineCard } from './medicine-card';
+import { medicineCard } from './medicine-card';
 
 export const doseTracker = defineTracker({
-  id: 'doses',
-  title: doseMessages.title,
+  ...medicineCard,
   addLabel: doseMessages.add,
-  icon: Pill,
-  accent: 'teal',
   repository: doseRepository,
   isInTimeline: true,
   describeEntry: (dose, snapshot) => ({
@@ -28,8 +22,6 @@ export const doseTracker = defineTracker({
       dose.note,
     ),
   }),
-  loadSummary: listActiveMedicationStatuses,
-  Card: MedicineCard,
   Screen: createLazyComponent(() => import('./dose-history-screen'), 'DoseHistoryScreen'),
   Form: createLazyComponent(() => import('./dose-form'), 'DoseForm'),
   loadSchema: () => import('./entry-schema'),

@@ -23,7 +23,8 @@ import { Card, CardSection } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { FactList } from '@/ui/fact-list';
 import { Headline } from '@/ui/headline';
-import { columnStyles, Screen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
+import { columnStyles } from '@/ui/screen-frame';
 import { SPACE } from '@/ui/tokens';
 
 interface EpisodeItem extends IllnessEntries {

@@ -4,6 +4,7 @@ import type { Transaction } from '@/db/database';
 import { profileRepository } from '@/db/repositories';
 import { homeMessages } from '@/i18n/messages/home';
 import { useAppStore } from '@/state/app-context';
+import type { TrackerDefinition } from '@/tracker/tracker-definition';
 import { BottomSheet } from '@/ui/bottom-sheet';
 import { CardSection } from '@/ui/card';
 import { Chip } from '@/ui/chip';
@@ -11,11 +12,14 @@ import { useFeedback } from '@/ui/feedback';
 import { Row } from '@/ui/layout';
 import { Caption } from '@/ui/text';
 
-import type { HomeCardData } from './home-cards';
+interface CardChoice {
+  tracker: TrackerDefinition;
+  isShown: boolean;
+}
 
 interface CardChooserSheetProps {
   profileId: string;
-  cards: readonly HomeCardData[];
+  cards: readonly CardChoice[];
   onDismiss(): void;
 }
 
@@ -23,7 +27,7 @@ export function CardChooserSheet({ profileId, cards, onDismiss }: CardChooserShe
   const { database } = useAppStore();
   const { runWrite } = useFeedback();
 
-  async function toggleCard(transaction: Transaction, { tracker, isShown }: HomeCardData): Promise<void> {
+  async function toggleCard(transaction: Transaction, { tracker, isShown }: CardChoice): Promise<void> {
     const profile = await profileRepository.findById(transaction.db, profileId);
     if (!profile) return;
     await profileRepository.saveRecord(transaction, {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { QueryRunner } from '@/db/database';
 import { loadProfileOverview } from '@/db/profile-overview';
@@ -10,14 +11,19 @@ import { describeMedicationStatus } from '@/i18n/describe-medication-status';
 import { illnessMessages } from '@/i18n/messages/illness';
 import { createProfileContext, type ProfileContext } from '@/tracker/profile-context';
 import { Avatar } from '@/ui/avatar';
-import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
+import { createStyles } from '@/ui/theme';
+import { RADIUS } from '@/ui/tokens';
 
 export interface WatchedProfile {
   profile: Profile;
   label: string;
   detail: string;
 }
+
+const useStyles = createStyles((colors) => ({
+  strip: { borderRadius: RADIUS, backgroundColor: colors.pressed },
+}));
 
 async function describeProfile(db: QueryRunner, context: ProfileContext): Promise<WatchedProfile[]> {
   const { profile, formatter } = context;
@@ -61,9 +67,10 @@ export function WatchStrip({
 }: {
   watchedProfiles: readonly WatchedProfile[];
 }): ReactElement | null {
+  const styles = useStyles();
   if (watchedProfiles.length === 0) return null;
   return (
-    <Card>
+    <View style={styles.strip}>
       {watchedProfiles.map(({ profile, label, detail }, index) => (
         <ListRow
           key={profile.id}
@@ -74,6 +81,6 @@ export function WatchStrip({
           onPress={() => router.navigate('/household')}
         />
       ))}
-    </Card>
+    </View>
   );
 }

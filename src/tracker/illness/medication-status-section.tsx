@@ -6,7 +6,7 @@ import { joinDetails } from '@/i18n/date-formatter';
 import { describeMedicationStatus } from '@/i18n/describe-medication-status';
 import { doseMessages } from '@/i18n/messages/doses';
 import { Button } from '@/ui/button';
-import { CardSection } from '@/ui/card';
+import { CardSection } from '@/ui/card-parts';
 import { Icon, TONE_ICONS } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Caption, Text } from '@/ui/text';

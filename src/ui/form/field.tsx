@@ -16,7 +16,7 @@ export interface FieldProps {
   isOptional?: boolean;
 }
 
-export function FieldLabel({ label, isOptional }: Pick<FieldProps, 'label' | 'isOptional'>): ReactElement {
+function FieldLabel({ label, isOptional }: Pick<FieldProps, 'label' | 'isOptional'>): ReactElement {
   return (
     <Row isWrapping>
       <Text variant="label">{label}</Text>

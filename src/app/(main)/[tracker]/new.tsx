@@ -1,1 +1,3 @@
-export { NewEntryRoute as default } from '@/tracker/tracker-routes';
+import { createLazyComponent } from '@/ui/lazy-module';
+
+export default createLazyComponent(() => import('@/tracker/tracker-routes'), 'NewEntryRoute');

@@ -32,5 +32,12 @@ module.exports = {
       testMatch: ['**/*.test.js'],
       testPathIgnorePatterns: ['/src/domain/', '\\.phone\\.test\\.js$'],
     },
+    ...['ios', 'android'].map((platform) => ({
+      ...nativeOptions,
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: ['**/*.phone.test.js'],
+      setupFiles: ['<rootDir>/test/native-module-mocks.js'],
+    })),
   ],
 };

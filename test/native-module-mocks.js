@@ -1,0 +1,23 @@
+// Third-party native modules that jest-expo does not mock. No module of the app is mocked.
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('react-native-localize', () => ({
+  ...require('react-native-localize/mock'),
+  getLocales: () => [{ languageTag: 'en-GB' }],
+  getTimeZone: () => 'Europe/Berlin',
+}));
+
+// The tests open Node's SQLite instead.
+jest.mock('expo-sqlite', () => ({}));
+jest.mock('expo-crypto', () => require('node:crypto'));
+
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-calendar/legacy', () => ({
+  ...jest.requireActual('expo-calendar/legacy'),
+  createEventInCalendarAsync: jest.fn(async () => ({ action: 'done' })),
+}));
+
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker'])
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({
+    open: jest.fn(),
+  }));

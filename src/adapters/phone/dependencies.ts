@@ -1,5 +1,4 @@
 import { getRandomValues } from 'expo-crypto';
-import { printAsync } from 'expo-print';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import type { AppDependencies } from '@/ports/app-dependencies';
@@ -10,9 +9,7 @@ import { phoneAppWindow } from './app-window';
 import { phoneCalendar } from './calendar';
 import { PhoneDateTimeInput } from './date-time-input';
 import { deleteTemporaryFiles, phoneFileExporter, phoneFilePicker } from './files';
-
-/** In points. iOS ignores the document's `@page` margins, and Android ignores these. */
-const PRINT_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+import { phonePrinter } from './printer';
 
 export function createDependencies(): AppDependencies {
   void preventAutoHideAsync();
@@ -25,7 +22,7 @@ export function createDependencies(): AppDependencies {
     appWindow: phoneAppWindow,
     fileExporter: phoneFileExporter,
     filePicker: phoneFilePicker,
-    printer: { printHtml: (html) => printAsync({ html, margins: PRINT_MARGINS }) },
+    printer: phonePrinter,
     calendar: phoneCalendar,
     DateTimeInput: PhoneDateTimeInput,
   };

@@ -26,6 +26,14 @@ import { clampValue } from './viewport';
 /** The distance in pixels at which a touch becomes a pan of the chart or a scroll of its list. */
 const DRAG_THRESHOLD = 10;
 
+/**
+ * Runs the callbacks on the JavaScript thread, and lets a browser scroll vertically. `touchAction` has to be
+ * in the config, because a handler discards the detector's prop whenever it receives its config.
+ */
+function applyGestureDefaults<Config>(config: Config): Config {
+  return { ...config, disableReanimated: true, touchAction: 'pan-y' };
+}
+
 /** The drawing, its labels and its gestures. */
 export function ChartPlot({ chart, state, size }: ChartPartProps & { size: PlotSize }): ReactElement {
   const { model, viewport, selectedTarget, panChart, zoomChart, selectTarget } = state;
@@ -36,33 +44,36 @@ export function ChartPlot({ chart, state, size }: ChartPartProps & { size: PlotS
   const xLabels = placeXLabels(chart.listXTicks, layout);
   const { left, right } = layout.bounds;
 
-  // Always enabled: in a browser, toggling `enabled` resets `touchAction` to `none`, which blocks scrolling.
-  const pan = usePanGesture({
-    runOnJS: true,
-    averageTouches: true,
-    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    onActivate: () => setFixedYDomain(layout.yDomain),
-    onUpdate: ({ changeX }) => panChart(-changeX / (right - left)),
-    onFinalize: () => setFixedYDomain(undefined),
-  });
-  const pinch = usePinchGesture({
-    runOnJS: true,
-    onUpdate: ({ scaleChange, focalX }) =>
-      zoomChart(scaleChange, clampValue((focalX - left) / (right - left), 0, 1)),
-  });
-  const tap = useTapGesture({
-    runOnJS: true,
-    maxDistance: DRAG_THRESHOLD,
-    onActivate: (position) => selectTarget(findTargetAt(model.targets, position, layout)),
-  });
+  const pan = usePanGesture(
+    applyGestureDefaults({
+      enabled: state.isZoomed,
+      averageTouches: true,
+      activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+      failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+      onActivate: () => setFixedYDomain(layout.yDomain),
+      onUpdate: ({ changeX }) => panChart(-changeX / (right - left)),
+      onFinalize: () => setFixedYDomain(undefined),
+    }),
+  );
+  const pinch = usePinchGesture(
+    applyGestureDefaults({
+      onUpdate: ({ scaleChange, focalX }) =>
+        zoomChart(scaleChange, clampValue((focalX - left) / (right - left), 0, 1)),
+    }),
+  );
+  const tap = useTapGesture(
+    applyGestureDefaults({
+      maxDistance: DRAG_THRESHOLD,
+      onActivate: (position) => selectTarget(findTargetAt(model.targets, position, layout)),
+    }),
+  );
   const gesture = useCompetingGestures(useSimultaneousGestures(pan, pinch), tap);
 
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <PlotCanvas scene={createPlotScene({ ...chart, layout, colors, xTicks: xLabels, selectedTarget })} />
       <PlotLabels layout={layout} xLabels={xLabels} referenceLine={chart.referenceLine} />
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill} />
       </GestureDetector>
     </GestureHandlerRootView>

@@ -39,7 +39,7 @@ test('the threshold for a missed entry follows the last 12 gaps only', () => {
 });
 
 test('the predicted period lasts the rounded mean of the last 6 periods that have an end', () => {
-  const lengths = [15, 3, 4, 3, 4, 3, 4, null];
+  const lengths = [15, 4, 3, 4, 3, 4, 3, null];
   const periods = createPeriodsFromGaps(Array(7).fill(28)).map(({ startDate }, index) => ({
     startDate,
     endDate: lengths[index] && addDays(startDate, lengths[index] - 1),

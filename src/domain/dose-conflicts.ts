@@ -18,25 +18,27 @@ export function listIntervalConflicts(doses: readonly CountedDose[]): Conflict[]
 }
 
 /**
- * For each dose of the chronological `group`, finds the shortest run of doses that ends with it and reaches a
- * daily limit. Another dose conflicts wherever it would share a 24-hour window with that whole run.
+ * Finds the shortest run of `group` that ends with `dose`, at `lastIndex`, and reaches a daily limit. Another
+ * dose conflicts wherever it would share a 24-hour window with that whole run.
  */
+function findLimitConflict(
+  dose: CountedDose,
+  lastIndex: number,
+  group: readonly CountedDose[],
+): Conflict | undefined {
+  const afterAt = dose.givenAt - DAY_MS;
+  let limit = Infinity;
+  for (let doseCount = 1; ; doseCount += 1) {
+    const firstDose = group[lastIndex + 1 - doseCount];
+    if (!firstDose || firstDose.givenAt <= afterAt) return undefined;
+    limit = Math.min(limit, firstDose.dailyLimit);
+    if (doseCount >= limit) return { afterAt, beforeAt: firstDose.givenAt + DAY_MS, dose };
+  }
+}
+
+/** `group` holds the doses of one key, oldest first. */
 export function listLimitConflicts(group: readonly CountedDose[]): Conflict[] {
-  const conflicts: Conflict[] = [];
-  group.forEach((dose, lastIndex) => {
-    const afterAt = dose.givenAt - DAY_MS;
-    let limit = Infinity;
-    for (let doseCount = 1; ; doseCount += 1) {
-      const firstDose = group[lastIndex + 1 - doseCount];
-      if (!firstDose || firstDose.givenAt <= afterAt) return;
-      limit = Math.min(limit, firstDose.dailyLimit);
-      if (doseCount >= limit) {
-        conflicts.push({ afterAt, beforeAt: firstDose.givenAt + DAY_MS, dose });
-        return;
-      }
-    }
-  });
-  return conflicts;
+  return group.map(findLimitConflict).filter((conflict) => conflict !== undefined);
 }
 
 /** Returns the `dose` of each conflict that contains `instant`. */

@@ -82,7 +82,7 @@ describe('daily limit', () => {
   );
 
   test.each([
-    [fourDoses, '22:00', 4],
+    [[...fourDoses, '12:00 +3'], '22:00', 4],
     [[...fourDoses, '22:00'], '23:30', 5],
     [[...fourDoses, '22:00'], '06:00', 5],
     [[...fourDoses, '22:00'], '08:00 +1', 4],
@@ -154,6 +154,11 @@ describe('medications that share a key', () => {
     expect(listViolations(brands, [...fourDoses, otherDose], '22:00')).toEqual([
       { code: LIMIT, doseCount: 5, limit: 1, shared },
     ]);
+  });
+
+  test('the next safe time passes the doses of every key, in whichever order they conflict', () => {
+    const medications = [...createBrands(), createMedication({ id: 'c', minIntervalHours: 1 })];
+    expectResult(medications, [otherDose, { time: '09:30', medicationId: 'c' }], '08:45', [NEXT], '11:00');
   });
 
   test('counts each ingredient of a combination separately', () => {

@@ -130,6 +130,8 @@ describe('scheduled', () => {
     [['06:30 +1'], '06:30 +1', 'given at 06:30 +1 next 08:00 +2'],
     [['02:00 +1'], '08:00 +1', 'upcoming next 14:00 +1'],
     [['02:01 +1'], '08:00 +1', 'given at 02:01 +1 next 08:00 +2'],
+    [['22:00 -1'], '10:00', 'given at 22:00 -1 next 08:00 +1'],
+    [['08:00', '22:00 +1'], '10:00 +2', 'due next 10:00 +2'],
     [['08:00', '20:00'], '08:00 +1', 'due next 08:00 +1'],
     [['23:00', '08:00'], '11:00 +1', 'given at 23:00 next 08:00 +2'],
   ])('a dose given early is not asked for again: after %j at %s, %s', (doses, time, expected) => {

@@ -54,6 +54,7 @@ test.each([
 test('decimalSeparator resolves the ambiguity of that separator only', () => {
   expect(parseNumber('1.125', RULES.decimal, '.')).toEqual({ status: 'valid', value: 1.125 });
   expect(parseNumber('1,125', RULES.decimal, '.').status).toBe('ambiguous');
+  expect(parseNumber('1.125,5', RULES.decimal, '.')).toEqual({ status: 'valid', value: 1125.5 });
 });
 
 test('reads the digits of every decimal numbering system', () => {

@@ -33,8 +33,9 @@ function toWallMinute(minute, timeZone) {
 /** Returns the first minute that shows `wallMinute`, or would have if the clocks had not skipped it. */
 function fromWallMinute(wallMinute, timeZone) {
   let minute = wallMinute - 15 * 60;
-  while (toWallMinute(minute + 15, timeZone) < wallMinute) minute += 15;
-  return minute + wallMinute - toWallMinute(minute, timeZone);
+  while (toWallMinute(minute, timeZone) < wallMinute) minute += 15;
+  if (toWallMinute(minute, timeZone) === wallMinute) return minute;
+  return minute - 1 + wallMinute - toWallMinute(minute - 1, timeZone);
 }
 
 /** Lists the scheduled times of the first `dayCount` days as wall-clock minutes, ignoring the course's end. */

@@ -1,8 +1,9 @@
-import { Component, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Component, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLazyModule } from '../lazy-module';
 import { scaleWithText } from '../tokens';
+import { useHasPainted } from '../use-has-painted';
 import { chartEngine } from './chart-engine';
 import { getPlotHeight, type PlotSize } from './plot-metrics';
 import type { ChartPartProps } from './use-chart-state';
@@ -23,18 +24,6 @@ class EngineErrorBoundary extends Component<{ onError(): void; children: ReactNo
   override render(): ReactNode {
     return this.state.hasError ? null : this.props.children;
   }
-}
-
-/** Returns true once the frame that first contained the component has been painted. */
-function useHasPainted(): boolean {
-  const [hasPainted, setHasPainted] = useState(false);
-  useEffect(() => {
-    let frameId = requestAnimationFrame(() => {
-      frameId = requestAnimationFrame(() => setHasPainted(true));
-    });
-    return () => cancelAnimationFrame(frameId);
-  }, []);
-  return hasPainted;
 }
 
 function LazyPlot(props: ChartPartProps & { size: PlotSize }): ReactElement | undefined {

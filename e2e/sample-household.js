@@ -1,0 +1,32 @@
+import { createSampleBackup } from '../dev/sample-backup';
+import { generateHousehold } from '../dev/sample-household';
+
+const NOW = Date.parse('2025-03-10T16:20+01:00');
+const LOCALE = {
+  languageTag: 'en-GB',
+  timeZone: 'Europe/Berlin',
+  uses24HourClock: true,
+  tempUnit: 'C',
+  usesMetricSystem: true,
+};
+
+export async function chooseFile(app, buffer) {
+  const chooser = app.page.waitForEvent('filechooser');
+  await app.tapControl('Choose');
+  await (await chooser).setFiles({ name: 'file', mimeType: 'application/octet-stream', buffer });
+}
+
+/** Installs the sample family through the restore screen. `editRows` can change it first. Returns the backup. */
+export async function restoreSampleHousehold(app, { entryCount = 500, editRows } = {}) {
+  const household = generateHousehold({ seed: 1, entryCount, now: NOW, locale: LOCALE });
+  editRows?.(household.rows);
+  const backup = createSampleBackup(household, NOW);
+  await app.setTime(NOW);
+  await app.page.goto('/');
+  await app.tapControl('I agree');
+  await app.tapControl('Restore from a backup');
+  await chooseFile(app, backup);
+  await app.tapControl(/^Restore$/);
+  await app.tapControl('Close');
+  return backup;
+}

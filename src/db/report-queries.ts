@@ -1,4 +1,4 @@
-import type { DailyTotal } from '@/domain/daily-total';
+import { sumByDate, type DailyTotal } from '@/domain/daily-total';
 import { deriveIllnessEpisodes, type IllnessEpisode } from '@/domain/illness-episode';
 import type { DateRange } from '@/domain/local-date';
 import type { Preferences } from '@/domain/settings';
@@ -9,14 +9,16 @@ import { toLocalDate, toTimeRange } from '@/domain/zoned-time';
 import { listWaterTotals } from './daily-totals';
 import type { QueryRunner } from './database';
 import { findEpisode, listEpisodes, listIllnessEntries, type IllnessEntries } from './episode-queries';
-import { weightRepository } from './repositories';
+import { symptomRepository, weightRepository } from './repositories';
 
 export interface ReportData extends IllnessEntries {
   timeRange: TimeRange;
   dates: DateRange;
   /** The whole episodes that `timeRange` touches, oldest first. */
   episodes: IllnessEpisode[];
+  /** Fluids cover whole days, so that the first and last do not look short. */
   waterTotals: DailyTotal[];
+  wetNappyTotals: DailyTotal[];
   weight: WeightEntry | undefined;
 }
 
@@ -36,12 +38,17 @@ async function loadReportEntries(
     startDate: toLocalDate(timeRange.startAt, timeZone),
     endDate: toLocalDate(timeRange.endAt - 1, timeZone),
   };
-  const [entries, waterTotals, [weight]] = await Promise.all([
+  const [entries, waterTotals, daySymptoms, [weight]] = await Promise.all([
     listIllnessEntries(db, profileId, timeRange),
     listWaterTotals(db, profileId, dates, settings.waterUnit),
+    symptomRepository.listChronologically(db, profileId, symptomRepository.matchDates(dates, timeZone)),
     weightRepository.listLatest(db, profileId, 1),
   ]);
-  return { ...entries, timeRange, dates, waterTotals, weight };
+  const wetNappies = daySymptoms.filter(({ codes }) => codes.includes('wetNappy'));
+  const wetNappyTotals = sumByDate(
+    wetNappies.map(({ observedAt }) => ({ date: toLocalDate(observedAt, timeZone), total: 1 })),
+  );
+  return { ...entries, timeRange, dates, waterTotals, wetNappyTotals, weight };
 }
 
 /** Loads the episode that contains the entry `episodeId`, or the latest. Returns undefined if there is none. */

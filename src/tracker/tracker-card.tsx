@@ -25,11 +25,11 @@ interface TrackerCardFrameProps extends TrackerProps {
   children?: ReactNode;
 }
 
-const CARD_BASES = { small: 150, medium: 400 } as const;
+const CARD_BASES = { small: 158, medium: 440 } as const;
 
 const styles = StyleSheet.create({
   target: { flexGrow: 1 },
-  addButton: { position: 'absolute', top: -5, right: -3 },
+  addButton: { position: 'absolute', top: -5, right: -5 },
 });
 
 /** A Home card. Pressing it opens the tracker, and its corner button opens the form. */

@@ -6,10 +6,10 @@ import { Icon, type IconGlyph } from './icon';
 import type { AccentColor, Tone } from './palette';
 import { Text } from './text';
 import { createStyles, useFillColors } from './theme';
-import { RADIUS, SPACE, TARGET_SIZE } from './tokens';
+import { RADIUS, SPACE } from './tokens';
 
 const useStyles = createStyles((colors) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingRight: TARGET_SIZE - SPACE.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingRight: 30 },
   tab: {
     width: 38,
     height: 38,

@@ -19,6 +19,9 @@ export interface TextInputProps extends Omit<NativeTextInputProps, 'style'> {
   isInvalid?: boolean;
 }
 
+/** The frame shows the focus instead. As an inline style, this overrides the page's own focus outline. */
+const NO_OUTLINE = { outlineWidth: 0 };
+
 const useStyles = createStyles((colors) => ({
   frame: {
     flexDirection: 'row',
@@ -37,7 +40,6 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     color: colors.ink,
-    outlineWidth: 0,
   },
   body: getFontStyle('body'),
   headline: { ...getFontStyle('headline'), minHeight: 64 },
@@ -60,7 +62,7 @@ export function TextInput({ label, suffix, isLarge, isInvalid, ...props }: TextI
         maxFontSizeMultiplier={MAX_FONT_SIZE / TYPE_SCALE[variant].size}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[styles.input, styles[variant]]}
+        style={[styles.input, styles[variant], NO_OUTLINE]}
         {...props}
       />
       {!!suffix && (

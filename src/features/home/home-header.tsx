@@ -21,9 +21,17 @@ const ProfileSwitcherSheet = createLazyComponent(
   'ProfileSwitcherSheet',
 );
 
+const AVATAR_OVERLAP = 40;
+
 const styles = StyleSheet.create({
-  heading: { flex: 1, minWidth: 0 },
-  switcher: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  // The button extends over the avatar, whose initial must not become part of the button's label.
+  heading: { flex: 1, minWidth: 0, marginLeft: -AVATAR_OVERLAP },
+  switcher: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingLeft: AVATAR_OVERLAP + SPACE.xs,
+  },
   actions: { flexDirection: 'row', marginRight: -SPACE.md },
 });
 
@@ -31,13 +39,13 @@ export const HomeHeader = memo(function HomeHeader({ profile }: { profile: Profi
   const [isSwitching, setSwitching] = useState(false);
   return (
     <>
+      <Avatar owner={profile} />
       <View role="heading" style={styles.heading}>
         <Touchable
           aria-label={homeMessages.switcherLabel(profile.name)}
           style={styles.switcher}
           onPress={() => setSwitching(true)}
         >
-          <Avatar owner={profile} />
           <Text variant="value" numberOfLines={1}>
             {profile.name}
           </Text>

@@ -24,7 +24,7 @@ export const reportMessages = {
   symptomCount: (symptom: string, count: number): string =>
     `${symptom}: logged ${formatCount(count, 'time')}`,
   fluids: 'Fluids',
-  waterTotal: (amount: string): string => `${amount} of water logged`,
+  water: (amount: string): string => `${amount} water`,
   wetNappies: (count: number): string => formatCount(count, 'wet nappy', 'wet nappies'),
   readings: 'All readings',
   notes: 'Notes',

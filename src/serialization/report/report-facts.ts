@@ -1,5 +1,5 @@
 import type { ReportData } from '@/db/report-queries';
-import { findTotal } from '@/domain/daily-total';
+import { findTotal, type DailyTotal } from '@/domain/daily-total';
 import type { DoseEntry } from '@/domain/dose';
 import { groupBy } from '@/domain/group-by';
 import { calculateSum } from '@/domain/math';
@@ -93,26 +93,21 @@ function describeSymptoms(symptoms: readonly SymptomEntry[], { formatter, timeZo
   return createFact(reportMessages.symptoms, items);
 }
 
-function describeFluids({ waterTotals, symptoms }: ReportData, { formatter, timeZone }: ReportContext): Fact {
-  const nappies = symptoms.filter(({ codes }) => codes.includes('wetNappy'));
-  const nappiesByDate = groupBy(nappies, ({ observedAt }) => toLocalDate(observedAt, timeZone));
-  const dates = [...new Set([...waterTotals.map(({ date }) => date), ...nappiesByDate.keys()])].sort();
-  const details = dates.map((date) => {
-    const water = findTotal(waterTotals, date);
-    const nappyCount = nappiesByDate.get(date)?.length;
-    return reportMessages.dayLine(
-      formatter.formatDate(date, 'short'),
-      joinDetails(
-        water !== undefined && formatter.formatWater(water),
-        nappyCount !== undefined && reportMessages.wetNappies(nappyCount),
-      ),
+function describeFluids({ waterTotals, wetNappyTotals }: ReportData, { formatter }: ReportContext): Fact {
+  const describeTotals = (water: number | undefined, nappyCount: number | undefined): string =>
+    joinDetails(
+      !!water && reportMessages.water(formatter.formatWater(water)),
+      !!nappyCount && reportMessages.wetNappies(nappyCount),
     );
-  });
-  const value = joinDetails(
-    waterTotals.length > 0 &&
-      reportMessages.waterTotal(formatter.formatWater(calculateSum(waterTotals.map(({ total }) => total)))),
-    nappies.length > 0 && reportMessages.wetNappies(nappies.length),
+  const sumTotals = (totals: DailyTotal[]): number => calculateSum(totals.map(({ total }) => total));
+  const dates = [...new Set([...waterTotals, ...wetNappyTotals].map(({ date }) => date))].sort();
+  const details = dates.map((date) =>
+    reportMessages.dayLine(
+      formatter.formatDate(date, 'short'),
+      describeTotals(findTotal(waterTotals, date), findTotal(wetNappyTotals, date)),
+    ),
   );
+  const value = describeTotals(sumTotals(waterTotals), sumTotals(wetNappyTotals));
   return createFact(reportMessages.fluids, value ? [{ value, details }] : []);
 }
 

@@ -41,3 +41,10 @@ test('a date range that cuts an episode reports its true onset, and one without 
     { label: 'Temperature', items: [{ value: 'None logged' }] },
   ]);
 });
+
+test('fluids count whole days, although an episode starts in the middle of one', async () => {
+  const { database, contexts } = await createTestHousehold();
+  const { wetNappyTotals } = await database.runQuery((db) => loadEpisodeReport(db, contexts[1]));
+  // The sample toddler has seven wet nappies on every full day.
+  expect(wetNappyTotals[0].total).toBe(7);
+});

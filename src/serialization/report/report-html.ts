@@ -7,6 +7,8 @@ import { illnessMessages } from '@/i18n/messages/illness';
 import { renderReportChart } from './report-chart';
 import { buildReportContent, listAppendices, type ReportContext } from './report-facts';
 
+const MAX_INLINE_DETAILS = 2;
+
 const STYLE_SHEET = `
 @page { margin: 12mm; }
 body { margin: 0; color: #000; background: #fff; font: 9.5pt/1.3 system-ui, sans-serif; overflow-wrap: anywhere; }
@@ -17,7 +19,9 @@ p { margin: 3pt 0; font-size: 8pt; }
 table { width: 100%; border-collapse: collapse; }
 th, td { padding: 2.5pt 0; border-top: 0.5pt solid #777; text-align: left; vertical-align: baseline; }
 th { width: 98pt; font-size: 8pt; text-transform: uppercase; }
-td bdi { display: inline-block; margin-right: 12pt; }
+td bdi { margin-right: 12pt; }
+.lines { columns: 2; margin-bottom: 2pt; }
+.lines bdi { display: block; margin: 0; break-inside: avoid; }
 svg { display: block; width: 100%; margin: 6pt 0; break-inside: avoid; }
 ul { margin: 0; padding: 0; list-style: none; columns: 2; }
 .appendices { break-before: page; }`;
@@ -28,7 +32,8 @@ function renderText(text: string): string {
 }
 
 function renderItem({ value, details = [] }: FactItem): string {
-  return `<div><b>${renderText(value)}</b> ${details.map(renderText).join(' ')}</div>`;
+  const detailsHtml = details.map(renderText).join(' ');
+  return `<div><b>${renderText(value)}</b> ${details.length > MAX_INLINE_DETAILS ? `<div class="lines">${detailsHtml}</div>` : detailsHtml}</div>`;
 }
 
 function renderFacts(facts: readonly Fact[]): string {

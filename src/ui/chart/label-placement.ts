@@ -6,6 +6,7 @@ import { PLOT_METRICS } from './plot-metrics';
 import { clampValue } from './viewport';
 
 const CLEARANCE = 2;
+const MIN_X_TICK_COUNT = 2.5;
 /** Covering a value costs as much as covering this many connecting lines. */
 const COVERED_POINT_COST = 10;
 
@@ -21,7 +22,10 @@ export function placeXLabels(
   layout: PlotLayout,
 ): (ChartLabel & { box: LabelBox })[] {
   const { bounds, textScale } = layout;
-  const maxCount = Math.max((bounds.right - bounds.left) / (PLOT_METRICS.tickSpacing * textScale), 2);
+  const maxCount = Math.max(
+    (bounds.right - bounds.left) / (PLOT_METRICS.tickSpacing * textScale),
+    MIN_X_TICK_COUNT,
+  );
   let previousRight = 0;
   return listXTicks(layout.viewport, maxCount).flatMap((tick) => {
     const width = estimateTextWidth(tick.label, textScale);
@@ -38,7 +42,8 @@ export function placeReferenceLabel(
   layout: PlotLayout,
 ): LabelBox {
   const { bounds, textScale } = layout;
-  const width = Math.min(estimateTextWidth(` ${label} `, textScale), bounds.right - bounds.left);
+  const width = Math.min(estimateTextWidth(` ${label} `, textScale), layout.width);
+  if (width > bounds.right - bounds.left) return { left: layout.width - width, top: 0, width };
   const height = PLOT_METRICS.textHeight * textScale;
   const lineY = layout.yScale(y);
   const segments = layout.series

@@ -100,7 +100,7 @@ export function createPlotLayout(input: LayoutInput, fixedYDomain?: NumberRange)
   }));
 
   // A free row at the top takes the reference line's label if it would cover a value elsewhere.
-  const top = (input.referenceLine ? textHeight : textHeight / 2) * textScale;
+  const top = (input.referenceLine ? 1.4 : 0.5) * textHeight * textScale;
   const bottom = valueAreaHeight * textScale;
   const yDomain = fixedYDomain ?? calculateYDomain(series, input.referenceLine?.y);
   const yScale = scaleLinear([yDomain.min, yDomain.max], [bottom, top]);

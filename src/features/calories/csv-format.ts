@@ -1,5 +1,6 @@
 import { CALORIE_RULE, suggestMealType, type MealEntry, type MealType } from '@/domain/meal';
 import { TEXT_LIMITS } from '@/domain/record';
+import { getUtcOffsetMs } from '@/domain/utc-offset';
 import { toLocalDateTime } from '@/domain/zoned-time';
 import { csvColumnLabels as labels } from '@/i18n/messages/csv-columns';
 import { csvAssumptions } from '@/i18n/messages/csv-rows';
@@ -44,7 +45,9 @@ export const csvFormat: CsvFormat<MealEntry> = {
     if (!mealType) {
       // Users rename meals ("Meal 5"), or write the food itself in this column.
       description ||= row.readText(MEAL_TYPE, TEXT_LIMITS.label);
-      mealType = suggestMealType(toLocalDateTime(eatenAt + row.zone.getOffsetMs(eatenAt), 'UTC').time);
+      mealType = suggestMealType(
+        toLocalDateTime(eatenAt + getUtcOffsetMs(eatenAt, row.context.timeZone), 'UTC').time,
+      );
       row.assumptions.push(csvAssumptions.mealType);
     }
     const { value, unit } = readQuantity(row, CALORIES, () => KILOCALORIE);
@@ -53,8 +56,8 @@ export const csvFormat: CsvFormat<MealEntry> = {
   },
   getDuplicateKey: ({ eatenAt, mealType, calories, description }) =>
     `${eatenAt} ${mealType} ${calories} ${description}`,
-  formatRow: ({ eatenAt, mealType, description, calories, localDate }, zone) => [
-    ...formatInstantCells(eatenAt, zone),
+  formatRow: ({ eatenAt, mealType, description, calories, localDate }, { timeZone }) => [
+    ...formatInstantCells(eatenAt, timeZone),
     mealType,
     { text: description },
     calories,

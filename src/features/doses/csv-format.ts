@@ -189,8 +189,8 @@ export const csvFormat: CsvFormat<DoseEntry> = {
     return `${floorToMinute(givenAt)} ${amount} ${toKey(byId.get(medicationId)?.name ?? medicationId)}`;
   },
   exportColumns: EXPORT_COLUMNS,
-  formatRow: (dose, zone, context) => [
-    ...formatInstantCells(dose.givenAt, zone),
+  formatRow: (dose, context) => [
+    ...formatInstantCells(dose.givenAt, context.timeZone),
     { text: indexMedications(context).byId.get(dose.medicationId)?.name ?? null },
     dose.amount,
     { text: dose.unit },

@@ -1,6 +1,7 @@
 import { addDays } from '@/domain/local-date';
 import { getSleepDates, inferStartDate, validateSleepRange, type SleepEntry } from '@/domain/sleep';
 import { fromMinuteOfDay, MINUTE_MS, type LocalDate, type TimeRange } from '@/domain/time';
+import { getUtcOffsetMs } from '@/domain/utc-offset';
 import { csvColumnLabels as labels } from '@/i18n/messages/csv-columns';
 import { csvQuestions, csvRowMessages } from '@/i18n/messages/csv-rows';
 import { sleepMessages } from '@/i18n/messages/sleep';
@@ -89,7 +90,7 @@ function readNightDate(
 ): LocalDate | null {
   const text = row.getCell(NIGHT_DATE);
   if (text !== '') return text.toLowerCase() === NAP ? null : readAdjacentDate(row, NIGHT_DATE, localDate);
-  const offsetMs = row.zone.getOffsetMs(Math.floor((startAt + endAt) / 2));
+  const offsetMs = getUtcOffsetMs(Math.floor((startAt + endAt) / 2), row.context.timeZone);
   return getSleepDates({ startAt: startAt + offsetMs, endAt: endAt + offsetMs }, 'UTC').nightDate;
 }
 
@@ -109,9 +110,9 @@ export const csvFormat: CsvFormat<SleepEntry> = {
   getDuplicateKey: ({ startAt, endAt }) => `${startAt} ${endAt}`,
   getTimeRange: (session) => session,
   exportColumns: EXPORT_COLUMNS,
-  formatRow: ({ startAt, endAt, quality, localDate, nightDate }, zone) => [
-    ...formatInstantCells(startAt, zone),
-    ...formatInstantCells(endAt, zone),
+  formatRow: ({ startAt, endAt, quality, localDate, nightDate }, { timeZone }) => [
+    ...formatInstantCells(startAt, timeZone),
+    ...formatInstantCells(endAt, timeZone),
     quality,
     localDate,
     nightDate ?? NAP,

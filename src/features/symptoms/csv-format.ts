@@ -32,8 +32,8 @@ export const csvFormat: CsvFormat<SymptomEntry> = {
   },
   getDuplicateKey: ({ observedAt, codes, customLabels }) =>
     [observedAt, ...codes, ...customLabels].sort().join(),
-  formatRow: (entry, zone) => [
-    ...formatInstantCells(entry.observedAt, zone),
+  formatRow: (entry, { timeZone }) => [
+    ...formatInstantCells(entry.observedAt, timeZone),
     { text: listSymptomNames(entry).join(', ') },
     { text: entry.note },
   ],

@@ -67,8 +67,8 @@ export const csvFormat: CsvFormat<TemperatureEntry> = {
     };
   },
   getDuplicateKey: ({ takenAt, valueC }) => `${takenAt} ${valueC}`,
-  formatRow: ({ takenAt, valueC, enteredUnit, site, note }, zone) => [
-    ...formatInstantCells(takenAt, zone),
+  formatRow: ({ takenAt, valueC, enteredUnit, site, note }, { timeZone }) => [
+    ...formatInstantCells(takenAt, timeZone),
     fromCelsius(valueC, enteredUnit),
     unitMessages.temperature[enteredUnit],
     site,

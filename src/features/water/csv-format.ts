@@ -32,8 +32,8 @@ export const csvFormat: CsvFormat<WaterEntry> = {
     return { amountMl: Math.round(value * unit.factor), loggedAt, localDate: readLocalDate(row, loggedAt) };
   },
   getDuplicateKey: ({ loggedAt, amountMl }) => `${loggedAt} ${amountMl}`,
-  formatRow: ({ loggedAt, amountMl, localDate }, zone) => [
-    ...formatInstantCells(loggedAt, zone),
+  formatRow: ({ loggedAt, amountMl, localDate }, { timeZone }) => [
+    ...formatInstantCells(loggedAt, timeZone),
     amountMl,
     MILLILITER.id,
     localDate,

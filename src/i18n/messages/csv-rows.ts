@@ -48,6 +48,8 @@ export const csvRowMessages = {
   malformedDose: 'This is not one amount, such as 5 mL.',
   conflictingUnit: 'This differs from the unit beside the amount.',
   malformedWarning: 'This was changed after the export. Restore it or clear the cell.',
+  noNumber: 'The row has no date or number. It may be a heading or a row of units.',
+  noValues: 'No letters or digits',
   preamble: 'Above the column names',
   repeatedHeader: 'The column names again',
   otherPerson: 'About someone else',

@@ -4,7 +4,6 @@ import type { TimeRange } from '@/domain/time';
 import type { ColumnLayout, CsvColumn } from './csv-column';
 import type { QuestionLog } from './question-log';
 import type { CsvContext, RowReader } from './row-reader';
-import type { TimeZoneCache } from './time-zone-cache';
 
 export interface ParsedEntry<T extends Entry = Entry> {
   /** The line on which each of the entry's rows starts. */
@@ -30,5 +29,5 @@ export interface CsvFormat<T extends Entry = Entry> extends ColumnLayout {
   /** Defaults to `columns`. */
   exportColumns?: readonly CsvColumn[];
   /** Returns one cell for each of `exportColumns`. */
-  formatRow(entry: T, zone: TimeZoneCache, context: CsvContext): ExportCell[];
+  formatRow(entry: T, context: CsvContext): ExportCell[];
 }

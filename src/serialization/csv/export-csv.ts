@@ -8,7 +8,6 @@ import { PERSON_COLUMN } from './common-columns';
 import type { CsvFormat, ExportCell } from './csv-format';
 import type { CsvContext } from './row-reader';
 import { escapeSpreadsheetText } from './spreadsheet-text';
-import { TimeZoneCache } from './time-zone-cache';
 
 /** Without it, Excel decodes the file in the system's legacy code page. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -29,14 +28,10 @@ export async function encodeCsv(
   job: Job,
 ): Promise<Uint8Array[]> {
   const encoder = new TextEncoder();
-  const zone = new TimeZoneCache(context.timeZone);
   const personCell = escapeSpreadsheetText(context.personName);
   const chunks = [encoder.encode(`${BYTE_ORDER_MARK}${Papa.unparse([listExportHeaders(format)])}\r\n`)];
   await processInBatches(entries, job, (batch) => {
-    const rows = batch.map((entry) => [
-      ...format.formatRow(entry, zone, context).map(formatCell),
-      personCell,
-    ]);
+    const rows = batch.map((entry) => [...format.formatRow(entry, context).map(formatCell), personCell]);
     chunks.push(encoder.encode(`${Papa.unparse(rows)}\r\n`));
   });
   return chunks;

@@ -18,6 +18,7 @@ describe('file structure', () => {
     ['mixed line ends', CLEAN_TEXT.replace('"\n', '"\r').replace('\n', '\r\n')],
     ['a title and empty rows', `Fever\nDate:,1 May\n\n${CLEAN_TEXT.replaceAll('\n', '\n,,,\n  \n')}`],
     ['other headers', CLEAN_TEXT.replace('Date,Time,Temp', ' DAY ,time,Body temperature （℃）')],
+    ['a row of dashes', `${CLEAN_TEXT}---,---,---,---`],
     ['a repeated header', `${CLEAN_TEXT}Date,Time,Temp,Notes`],
   ])('%s give the same entries', async (_name, text) => {
     const { fields } = await parseCsv('temperature', CLEAN_TEXT);
@@ -184,6 +185,7 @@ test.each([
   ['water', 'Time,ml\n2025-02-30 08:00,250', 'not a full date'],
   ['water', 'Date,Time,ml\n2025-01-15,10:00-11:00,250', 'not a full date or a time'],
   ['water', 'Date,Water\n2025-01-15,2 cups', 'unit must be one of'],
+  ['weight', 'Date,Weight\n,kg', 'row of units'],
   ['weight', 'Date,kg\n1899-12-31,9', '1900 or later'],
   ['weight', 'Date,kg\n2025-01-15,', 'kg is empty'],
   ['doses', 'Date,Medicine,Dose\n2025-01-15,Syrup A,5', 'time of day is missing'],

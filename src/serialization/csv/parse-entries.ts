@@ -41,7 +41,7 @@ export function isResultComplete({ missingColumns, questions }: ParseResult): bo
   return missingColumns.length === 0 && questions.every(({ answer }) => answer !== undefined);
 }
 
-/** Reports a row whose cells cannot be assigned to the columns of `headers`. Returns false for any other. */
+/** Reports a row that cannot be an entry of any tracker. Returns false for any other. */
 function reportMalformedRow(row: CsvRow, headers: readonly string[], result: ParseResult): boolean {
   const { line, cells } = row;
   if (row.hasUnbalancedQuote) result.rejected.push({ line, reason: messages.unbalancedQuote });
@@ -49,6 +49,10 @@ function reportMalformedRow(row: CsvRow, headers: readonly string[], result: Par
     result.rejected.push({ line, reason: messages.tooManyCells });
   else if (cells.every((cell, index) => cell.trim() === headers[index]))
     result.skipped.push({ line, reason: messages.repeatedHeader });
+  else if (!cells.some((cell) => /[\p{L}\p{N}]/u.test(cell)))
+    result.skipped.push({ line, reason: messages.noValues });
+  else if (!cells.some((cell) => /\p{N}/u.test(cell)))
+    result.rejected.push({ line, reason: messages.noNumber });
   else return false;
   return true;
 }

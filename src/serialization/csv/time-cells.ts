@@ -9,7 +9,8 @@ import {
   type LocalDate,
   type LocalTime,
 } from '@/domain/time';
-import { isPossibleLocalDate } from '@/domain/zoned-time';
+import { getUtcOffsetMs } from '@/domain/utc-offset';
+import { isPossibleLocalDate, listPossibleInstants, toLocalDate } from '@/domain/zoned-time';
 import { csvAssumptions, csvQuestions, csvRowMessages as messages } from '@/i18n/messages/csv-rows';
 import { formMessages } from '@/i18n/messages/form';
 
@@ -18,7 +19,6 @@ import type { CsvColumn } from './csv-column';
 import { parseUtcOffset, splitDateTime } from './date-time-parser';
 import { listChoices } from './question-log';
 import type { RowReader } from './row-reader';
-import type { TimeZoneCache } from './time-zone-cache';
 
 export interface WallClockTime {
   date: LocalDate;
@@ -68,7 +68,9 @@ function readCalendarDate(row: RowReader, column: CsvColumn): LocalDate {
   const { date, timeMs, offsetMs } = readDateTimeCell(row, column);
   if (date === undefined) return row.rejectCell(column, messages.missingDate);
   // A UTC timestamp does not give the local date, except that midnight UTC conventionally encodes a bare date.
-  return offsetMs === 0 && timeMs ? row.zone.toLocalDate(toEpochDay(date) * DAY_MS + timeMs) : date;
+  return offsetMs === 0 && timeMs
+    ? toLocalDate(toEpochDay(date) * DAY_MS + timeMs, row.context.timeZone)
+    : date;
 }
 
 /** Reads a calendar date that is not in the future. */
@@ -88,17 +90,19 @@ export function readWallClockTime(
     row.rejectCell(timeColumn, messages.conflictingDate);
   const offsetText = row.getCell(offsetColumn);
   let offsetMs = timeCell.timeMs === undefined ? dateCell.offsetMs : timeCell.offsetMs;
-  if (offsetMs === undefined && offsetText !== '' && offsetText !== row.zone.timeZone)
+  if (offsetMs === undefined && offsetText !== '' && offsetText !== row.context.timeZone)
     offsetMs = parseUtcOffset(offsetText) ?? row.rejectCell(offsetColumn, messages.malformedOffset);
   return { date: timeCell.date ?? dateCell.date, timeMs: timeCell.timeMs ?? dateCell.timeMs, offsetMs };
 }
 
 function resolveLocalTime(row: RowReader, date: LocalDate, timeMs: number): Instant {
   row.assumptions.push(row.timeZoneAssumption);
-  const [first, second] = row.zone.listInstants(toEpochDay(date) * DAY_MS + timeMs);
-  if (first !== undefined && second === undefined) return first;
   const time = fromMinuteOfDay(Math.floor(timeMs / MINUTE_MS));
-  if (first === undefined || second === undefined) return row.rejectRow(formMessages.skippedTime(time));
+  const [first, second] = listPossibleInstants({ date, time }, row.context.timeZone).map(
+    (instant) => instant + (timeMs % MINUTE_MS),
+  );
+  if (first === undefined) return row.rejectRow(formMessages.skippedTime(time));
+  if (second === undefined) return first;
   const occurrence = row.requireAnswer('repeated-time', () => ({
     prompt: csvQuestions.repeatedTime(date, time),
     choices: listChoices({ first: formMessages.firstOccurrence, second: formMessages.secondOccurrence }),
@@ -158,7 +162,7 @@ export function readInstant(row: RowReader, columns: InstantColumns, defaultTime
 
 /** Reads the exported date on which `instant` happened, which differs from its date here after travel. */
 export function readLocalDate(row: RowReader, instant: Instant): LocalDate {
-  if (row.getCell(LOCAL_DATE_COLUMN) === '') return row.zone.toLocalDate(instant);
+  if (row.getCell(LOCAL_DATE_COLUMN) === '') return toLocalDate(instant, row.context.timeZone);
   const date = readCalendarDate(row, LOCAL_DATE_COLUMN);
   return isPossibleLocalDate(date, instant)
     ? date
@@ -173,8 +177,8 @@ export function readAdjacentDate(row: RowReader, column: CsvColumn, referenceDat
 }
 
 /** Formats the cells of `InstantColumns`. A spreadsheet would read a bare `+01:00` as a formula. */
-export function formatInstantCells(instant: Instant, zone: TimeZoneCache): [string, string, string] {
-  const offsetMinutes = Math.round(zone.getOffsetMs(instant) / MINUTE_MS);
+export function formatInstantCells(instant: Instant, timeZone: string): [string, string, string] {
+  const offsetMinutes = Math.round(getUtcOffsetMs(instant, timeZone) / MINUTE_MS);
   const isoText = new Date(instant + offsetMinutes * MINUTE_MS).toISOString();
   return [
     isoText.slice(0, 10),

@@ -3,7 +3,6 @@ import { rmSync } from 'node:fs';
 import { runExpo } from '../run-expo';
 import { flattenAssets } from './flatten-assets';
 import { writeProductionHtml } from './production-html';
-import { remangleStartupScript } from './remangle-startup-script';
 import { generateServiceWorker } from './service-worker';
 
 const OUTPUT_DIRECTORY = 'dist';
@@ -12,7 +11,6 @@ async function buildWebApp(): Promise<void> {
   runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY]);
   rmSync(`${OUTPUT_DIRECTORY}/metadata.json`);
   flattenAssets(OUTPUT_DIRECTORY);
-  await remangleStartupScript(OUTPUT_DIRECTORY);
   writeProductionHtml(OUTPUT_DIRECTORY);
   await generateServiceWorker(OUTPUT_DIRECTORY);
 }

@@ -113,8 +113,8 @@ export class TestDevice {
     return this.database.runQuery((db) => loadDeviceData(db, tables, this.context.settings, UNOBSERVED_JOB));
   }
 
-  async listRecords(collection) {
-    return [...((await this.loadData()).snapshot.collections.get(collection)?.values() ?? [])];
+  listRecords(collection) {
+    return this.database.runQuery((db) => db.select().from(tables.get(collection)));
   }
 
   /** Dumps every table except the settings, part of which belongs to the device. */

@@ -7,6 +7,7 @@ import type { Settings } from '@/domain/settings';
 import {
   countRecords,
   createEmptySnapshot,
+  createRecordTemplate,
   ensureCollection,
   getProfiles,
   MEDICATIONS,
@@ -64,7 +65,7 @@ export async function readAllRows(
   for (const [collection, table] of tables) {
     const columns = Object.values(getTableColumns(table as SQLiteTable));
     const names = sql.raw(columns.map(({ name }) => `"${name}"`).join());
-    const template = Object.fromEntries(columns.map(({ name }) => [name, null]));
+    const template = createRecordTemplate(columns.map(({ name }) => name));
     const toRow = (values: unknown[]): object => {
       const row: Record<string, unknown> = { ...template };
       columns.forEach((column, index) => {
@@ -102,7 +103,7 @@ export async function loadDeviceData(
     }
     const records = ensureCollection(snapshot, collection);
     for (const record of rows as SnapshotRecord[]) {
-      // Sharing the profile's id string saves a fifth of the heap.
+      // The heap then holds each profile's id string once.
       record.profileId &&= profilesById.get(record.profileId)?.id;
       records.set(record.id, record);
     }

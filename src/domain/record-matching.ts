@@ -58,7 +58,9 @@ function replaceIds<T extends SnapshotRecord>(record: T, aliases: IdAliases): T 
   let result = record;
   for (const field of ID_FIELDS) {
     const id = record[field];
-    if (id !== undefined && aliases.has(id)) result = { ...result, [field]: resolveId(aliases, id) };
+    if (id === undefined || !aliases.has(id)) continue;
+    if (result === record) result = { ...record };
+    result[field] = resolveId(aliases, id);
   }
   return result;
 }

@@ -26,6 +26,7 @@ import {
   type Snapshot,
   type SnapshotRecord,
   type Tombstone,
+  type VersionedPreferences,
 } from './snapshot';
 import type { Instant } from './time';
 
@@ -43,6 +44,12 @@ export interface RestoreChoices {
   ignoresFileDeletions: boolean;
 }
 
+export interface RestoreInput {
+  local: DeviceData;
+  backup: DeviceData;
+  choices: RestoreChoices;
+}
+
 /** The writes that turn the local database into the merged one. */
 export interface RestoreChanges {
   settings: Settings;
@@ -54,10 +61,12 @@ export interface RestoreChanges {
   removedTombstoneIds: string[];
 }
 
+/** What the preview shows. It omits `RestoreChanges`, which after a match can be as large as the database. */
 export interface RestorePlan {
-  changes: RestoreChanges;
+  hasChanges: boolean;
+  changesSettings: boolean;
   matching: Matching;
-  /** What the user sees as new or edited: unlike `changes`, these ignore ids replaced by matching. */
+  /** `added` and `updated` ignore ids that matching replaces. */
   added: RecordLists;
   updated: RecordLists;
   /** The records to which `restoresLocalDeletions` applies. */
@@ -88,7 +97,10 @@ function undeleteRecords(merged: Snapshot, lists: RecordLists, now: Instant): vo
     for (const record of records) undeleteRecord(merged, collection, record, now);
 }
 
-/** Removes the records of deleted profiles, and undeletes the medication of each dose that remains. */
+/**
+ * Removes the records of deleted profiles, and undeletes the medication of each dose that remains. If two
+ * devices matched one profile with different profiles, its doses follow their medication.
+ */
 function resolveOrphans(
   merged: Snapshot,
   medications: Map<string, Medication>,
@@ -97,10 +109,25 @@ function resolveOrphans(
 ): Promise<void> {
   const profiles = getProfiles(merged);
   return visitRecords(merged, job, (record, collection) => {
-    if (record.profileId !== undefined && !profiles.has(record.profileId))
+    if (record.profileId !== undefined && !profiles.has(record.profileId)) {
       ensureCollection(merged, collection).delete(record.id);
-    else if (isDose(record) && !getMedications(merged).has(record.medicationId))
-      undeleteRecord(merged, MEDICATIONS, medications.get(record.medicationId) as Medication, now);
+    } else if (isDose(record)) {
+      const { id, profileId, medicationId, updatedAt } = record;
+      const medication = getMedications(merged).get(medicationId);
+      if (!medication)
+        undeleteRecord(
+          merged,
+          MEDICATIONS,
+          { ...(medications.get(medicationId) as Medication), profileId },
+          now,
+        );
+      else if (medication.profileId !== profileId)
+        ensureCollection(merged, collection).set(id, {
+          ...record,
+          profileId: medication.profileId,
+          updatedAt: updatedAt + 1,
+        });
+    }
   });
 }
 
@@ -135,50 +162,99 @@ function mergeSettings(
   };
 }
 
-/** Computes what merging `fileData` into `localData` would change. See docs/backup.md. */
-export async function planRestore(
-  localData: DeviceData,
-  fileData: DeviceData,
-  choices: RestoreChoices,
-  context: { now: Instant; timeZone: string },
+/** The two snapshots after matching, and their merge after the user's choices. */
+interface MergeResult extends Pick<RestorePlan, 'matching' | 'localDeletions' | 'fileDeletions'> {
+  local: Snapshot;
+  file: Snapshot;
+  merged: Snapshot;
+  settings: Settings;
+}
+
+function collectRecords<T>(
+  getRecords: (snapshot: Snapshot) => Map<string, T>,
+  snapshots: Snapshot[],
+): Map<string, T> {
+  return new Map(snapshots.flatMap((snapshot) => [...getRecords(snapshot)]));
+}
+
+async function mergeDeviceData(
+  { local: localData, backup, choices }: RestoreInput,
+  now: Instant,
   job: Job,
-): Promise<RestorePlan> {
-  const { now } = context;
-  const createStep = splitJob(job, 11);
-  const stored = localData.snapshot;
-  const earlierMatches = await findEarlierMatches(stored, fileData.snapshot, createStep());
-  const matching = matchRecords(stored, fileData.snapshot, earlierMatches, choices.matchAnswers);
-  const local = await applyMatching(stored, matching, createStep());
-  const file = await applyMatching(fileData.snapshot, matching, createStep());
+): Promise<MergeResult> {
+  const createStep = splitJob(job, 8);
+  const earlierMatches = await findEarlierMatches(localData.snapshot, backup.snapshot, createStep());
+  const matching = matchRecords(localData.snapshot, backup.snapshot, earlierMatches, choices.matchAnswers);
+  const local = await applyMatching(localData.snapshot, matching, createStep());
+  const file = await applyMatching(backup.snapshot, matching, createStep());
 
   const merged = await mergeSnapshots(local, file, createStep());
-  const profiles = new Map([file, local, merged].flatMap((snapshot) => [...getProfiles(snapshot)]));
-  const medications = new Map([file, local, merged].flatMap((snapshot) => [...getMedications(snapshot)]));
+  const medications = collectRecords(getMedications, [file, local]);
   await resolveOrphans(merged, medications, now, createStep());
 
   const localDeletions = await listMissingRecords(file, merged, createStep());
   if (choices.restoresLocalDeletions) undeleteRecords(merged, localDeletions, now);
   const fileDeletions = await listMissingRecords(local, merged, createStep());
   if (choices.ignoresFileDeletions) undeleteRecords(merged, fileDeletions, now);
+  if (localDeletions.size + fileDeletions.size > 0)
+    await resolveOrphans(merged, medications, now, createStep());
 
-  const edits = await listEdits(local, merged, createStep());
-  const changes: RestoreChanges = {
-    ...(local === stored ? edits : await listEdits(stored, merged, createStep())),
-    settings: mergeSettings(localData, fileData, merged, matching),
+  const settings = mergeSettings(localData, backup, merged, matching);
+  return { matching, local, file, merged, settings, localDeletions, fileDeletions };
+}
+
+/** Describes what merging `input.backup` into `input.local` would change. See docs/backup.md. */
+export async function planRestore(
+  input: RestoreInput,
+  context: { now: Instant; timeZone: string },
+  job: Job,
+): Promise<RestorePlan> {
+  const createStep = splitJob(job, 3);
+  const { local, file, merged, settings, ...result } = await mergeDeviceData(
+    input,
+    context.now,
+    createStep(),
+  );
+  const { added, updated } = await listEdits(local, merged, createStep());
+  // The plan outlives the merge, so it refers to the file's own records instead of the copies made by matching.
+  for (const [collection, records] of file === input.backup.snapshot ? [] : added)
+    added.set(
+      collection,
+      records.map((record) => findRecord(input.backup.snapshot, collection, record.id) ?? record),
+    );
+  const preferenceNames = Object.keys(merged.preferences) as (keyof VersionedPreferences)[];
+  const changesSettings = preferenceNames.some((name) => settings[name] !== input.local.settings[name]);
+  const deletesRecords = result.fileDeletions.size > 0 && !input.choices.ignoresFileDeletions;
+  return {
+    ...result,
+    added,
+    updated,
+    changesSettings,
+    hasChanges:
+      changesSettings ||
+      deletesRecords ||
+      added.size + updated.size + result.matching.combinedRecords.size > 0,
+    doseConflicts: await checkMergedDoses(local, merged, context, createStep()),
+    profiles: [...collectRecords(getProfiles, [file, local, merged]).values()],
+    medications: [...collectRecords(getMedications, [file, local, merged]).values()],
+  };
+}
+
+export async function computeRestoreChanges(
+  input: RestoreInput,
+  now: Instant,
+  job: Job,
+): Promise<RestoreChanges> {
+  const createStep = splitJob(job, 3);
+  const stored = input.local.snapshot;
+  const { merged, settings } = await mergeDeviceData(input, now, createStep());
+  return {
+    ...(await listEdits(stored, merged, createStep())),
+    settings,
     removed: await listMissingRecords(stored, merged, createStep()),
     savedTombstones: [...merged.tombstones]
       .filter(([id, deletedAt]) => stored.tombstones.get(id) !== deletedAt)
       .map(([id, deletedAt]) => ({ id, deletedAt })),
     removedTombstoneIds: [...stored.tombstones.keys()].filter((id) => !merged.tombstones.has(id)),
-  };
-  return {
-    ...edits,
-    changes,
-    matching,
-    localDeletions,
-    fileDeletions,
-    doseConflicts: await checkMergedDoses(local, merged, context, createStep()),
-    profiles: [...profiles.values()],
-    medications: [...medications.values()],
   };
 }

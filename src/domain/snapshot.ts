@@ -46,6 +46,14 @@ export function createEmptySnapshot(settings: VersionedPreferences): Snapshot {
   };
 }
 
+/** Returns an object to copy for each record with `fields`. `JSON.parse` allocates it without spare slots. */
+export function createRecordTemplate(fields: readonly string[]): Record<string, unknown> {
+  return JSON.parse(JSON.stringify(Object.fromEntries(fields.map((field) => [field, null])))) as Record<
+    string,
+    unknown
+  >;
+}
+
 /** Returns the collection `name`, adding it to `snapshot` if it is absent. */
 export function ensureCollection({ collections }: Snapshot, name: string): Map<string, SnapshotRecord> {
   let records = collections.get(name);

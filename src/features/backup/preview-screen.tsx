@@ -1,4 +1,3 @@
-import { compareStructural } from 'mobx';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { RestoreChoices } from '@/domain/restore-plan';
@@ -42,8 +41,8 @@ export function PreviewScreen({
   onSelectFile,
   onApply,
 }: PreviewScreenProps): ReactElement {
-  const { backup, choices, local, plan } = preview;
-  const { changes, matching, profiles, medications } = plan;
+  const { backup, choices, plan } = preview;
+  const { hasChanges, changesSettings, matching, profiles, medications } = plan;
   const snapshot = useAppSnapshot();
   const { trackers } = useRegistry();
   const { formatter } = snapshot;
@@ -51,10 +50,6 @@ export function PreviewScreen({
 
   const entryCount = trackers.reduce((count, { id }) => count + (plan.added.get(id)?.length ?? 0), 0);
   const deletionCount = choices.ignoresFileDeletions ? 0 : countRecords(plan.fileDeletions);
-  const changesSettings = !compareStructural(changes.settings, local.settings);
-  const hasChanges =
-    changesSettings ||
-    changes.added.size + changes.updated.size + changes.removed.size + changes.savedTombstones.length > 0;
   const hasOpenQuestion = [...matching.profileQuestions, ...matching.medicationQuestions].some(
     ({ answer }) => answer === undefined,
   );

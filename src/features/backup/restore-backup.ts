@@ -1,8 +1,14 @@
 import type { Database } from '@/db/database';
 import { runPendingVacuum } from '@/db/erase';
 import { loadDeviceData, writeRestoreChanges, type SnapshotTables } from '@/db/snapshot-storage';
-import { splitJob, type Job } from '@/domain/job';
-import { planRestore, type DeviceData, type RestoreChoices, type RestorePlan } from '@/domain/restore-plan';
+import { createSubJob, splitJob, type Job } from '@/domain/job';
+import {
+  computeRestoreChanges,
+  planRestore,
+  type DeviceData,
+  type RestoreChoices,
+  type RestorePlan,
+} from '@/domain/restore-plan';
 import type { Backup, EntrySchemas } from '@/serialization/backup/backup-reader';
 import type { AppSnapshot } from '@/state/app-store';
 import type { TrackerDefinition } from '@/tracker/tracker-definition';
@@ -41,19 +47,21 @@ export async function previewRestore(
         ...(await loadDeviceData(db, tables, context.settings, createStep())),
         revision: database.databaseRevision,
       }));
-  return { backup, choices, local, plan: await planRestore(local, backup, choices, context, createStep()) };
+  const input = { backup, choices, local };
+  return { ...input, plan: await planRestore(input, context, createStep()) };
 }
 
 /** Applies a preview in one transaction. Returns false, and writes nothing, if the database has changed since. */
 export async function applyRestore(
   database: Database,
   tables: SnapshotTables,
-  { local, plan }: RestorePreview,
+  preview: RestorePreview,
   job: Job,
 ): Promise<boolean> {
   const isApplied = await database.commitTransaction(async (transaction) => {
-    if (database.databaseRevision !== local.revision) return false;
-    await writeRestoreChanges(transaction, tables, plan.changes, job);
+    if (database.databaseRevision !== preview.local.revision) return false;
+    const changes = await computeRestoreChanges(preview, transaction.now, createSubJob(job, 0, 0.1));
+    await writeRestoreChanges(transaction, tables, changes, createSubJob(job, 0.1, 1));
     return true;
   });
   await runPendingVacuum(database);

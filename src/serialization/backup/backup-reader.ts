@@ -5,6 +5,7 @@ import { idSchema, medicationSchema, profileSchema, settingsSchema } from '@/dom
 import type { DeviceData } from '@/domain/restore-plan';
 import {
   createEmptySnapshot,
+  createRecordTemplate,
   ensureCollection,
   getMedications,
   getProfiles,
@@ -114,7 +115,7 @@ export class BackupReader {
     if (!schemas) throw new BackupError('newerFormat', `Line ${this.lineNumber}: unknown collection`);
     if ((this.remainingCount -= rows.length) < 0) throw this.createDamageError('more rows than recordCount');
 
-    const template = Object.fromEntries(fields.map((field) => [field, null]));
+    const template = createRecordTemplate(fields);
     for (const row of rows) {
       if (row.length !== fields.length) throw this.createDamageError('a row does not match fields');
       const record: Record<string, unknown> = { ...template };

@@ -33,6 +33,9 @@ export function DeletionSection({
   const recordCount = countRecords(records);
   if (recordCount === 0) return null;
   const describeOutcome = isUndone ? messages.undone : messages.accepted;
+  const summaryLines = summarizeRecords(records, context).map(({ label, value }) =>
+    messages.collectionSummary(label, value),
+  );
   const choices = [
     { value: false, label: messages.accept },
     { value: true, label: messages.undo },
@@ -43,7 +46,7 @@ export function DeletionSection({
         tone={isDestructive && !isUndone ? 'danger' : undefined}
         message={describeOutcome(recordCount, context.formatter.formatNumber(recordCount))}
       >
-        <Caption color="ink">{summarizeRecords(records, context).join('\n')}</Caption>
+        <Caption color="ink">{summaryLines.join('\n')}</Caption>
       </Notice>
       <ChoiceGroup
         label={messages.title}

@@ -21,15 +21,21 @@ export function getOwnerName(
   return profiles.find(({ id }) => id === profileId)?.name ?? '';
 }
 
-/** Returns one line per collection: the names of its profiles or medications, or its number of entries. */
-export function summarizeRecords(lists: RecordLists, { trackers, formatter }: PreviewContext): string[] {
+export interface CollectionSummary {
+  label: string;
+  /** The names of the collection's profiles or medications, or its number of entries. */
+  value: string;
+}
+
+export function summarizeRecords(
+  lists: RecordLists,
+  { trackers, formatter }: PreviewContext,
+): CollectionSummary[] {
   return [...lists].map(([collection, records]) => {
     const tracker = trackers.find(({ id }) => id === collection);
-    if (tracker) return messages.collectionSummary(tracker.title, formatter.formatNumber(records.length));
-    const names = records.map(getRecordName);
-    return collection === PROFILES
-      ? messages.collectionSummary(messages.profiles, names.join(', '))
-      : messages.collectionSummary(messages.medications, [...new Set(names)].join(', '));
+    if (tracker) return { label: tracker.title, value: formatter.formatNumber(records.length) };
+    const label = collection === PROFILES ? messages.profiles : messages.medications;
+    return { label, value: [...new Set(records.map(getRecordName))].join(', ') };
   });
 }
 

@@ -6,13 +6,15 @@ import { restoreMessages as messages } from '@/i18n/messages/backup-restore';
 import { useAppSnapshot } from '@/state/app-context';
 import { useRegistry } from '@/tracker/registry';
 import { Button } from '@/ui/button';
+import { Card, CardSection } from '@/ui/card';
 import { Headline } from '@/ui/headline';
+import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Caption, Text } from '@/ui/text';
 
 import { DeletionSection } from './deletion-section';
-import { summarizeRecords, type PreviewContext } from './describe-records';
+import { summarizeRecords, type CollectionSummary, type PreviewContext } from './describe-records';
 import { DoseConflicts } from './dose-conflicts';
 import { MatchQuestions } from './match-questions';
 import type { RestorePreview } from './restore-backup';
@@ -25,11 +27,22 @@ interface PreviewScreenProps {
   onApply(): void;
 }
 
-function SummarySection({ title, lines }: { title: string; lines: string[] }): ReactElement | null {
-  if (lines.length === 0) return null;
+function SummarySection({ title, rows }: { title: string; rows: CollectionSummary[] }): ReactElement | null {
+  if (rows.length === 0) return null;
   return (
     <Section title={title}>
-      <Text>{lines.join('\n')}</Text>
+      <Card>
+        {rows.map(({ label, value }, index) => (
+          <CardSection key={label} isRuled={index > 0}>
+            <Row isWrapping>
+              <Column basis={120}>
+                <Text>{label}</Text>
+              </Column>
+              <Text variant="strong">{value}</Text>
+            </Row>
+          </CardSection>
+        ))}
+      </Card>
     </Section>
   );
 }
@@ -104,10 +117,10 @@ export function PreviewScreen({
         isUndone={choices.restoresLocalDeletions}
         onChange={(restoresLocalDeletions) => onChangeChoices({ restoresLocalDeletions })}
       />
-      <SummarySection title={messages.added} lines={summarizeRecords(plan.added, context)} />
+      <SummarySection title={messages.added} rows={summarizeRecords(plan.added, context)} />
       <SummarySection
         title={messages.updated}
-        lines={[
+        rows={[
           ...summarizeRecords(plan.updated, context),
           ...(changesSettings ? [messages.settingsChanged] : []),
         ]}

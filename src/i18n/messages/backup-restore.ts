@@ -49,7 +49,7 @@ export const restoreMessages = {
   medication: 'Medication',
   medications: 'Medications',
   collectionSummary: (collection: string, summary: string): string => `${collection}: ${summary}`,
-  settingsChanged: 'Settings taken from the backup',
+  settingsChanged: { label: 'Settings', value: 'As in the backup' },
   profileQuestions: 'Same person?',
   profileQuestion: (name: string): string => `Is ${name} in the backup someone on this device?`,
   profileQuestionHint:
@@ -63,7 +63,7 @@ export const restoreMessages = {
   separateMedication: 'No, another one',
   sameAs: (name: string): string => `Yes, ${name}`,
   nameWithDetail: (name: string, detail: string): string => `${name} (${detail})`,
-  answerRequired: 'Answer each question at the top first.',
+  answerRequired: 'Answer each question first.',
   fileDeletions: {
     title: 'Deleted in the backup',
     accept: 'Delete here too',

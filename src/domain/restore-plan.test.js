@@ -1,6 +1,6 @@
 import { createMedication, createSchedule, parseTime } from '../../test/domain-fixtures';
 import { UNOBSERVED_JOB } from './job';
-import { DEFAULT_RESTORE_CHOICES, planRestore } from './restore-plan';
+import { computeRestoreChanges, DEFAULT_RESTORE_CHOICES, planRestore } from './restore-plan';
 import { createDefaultSettings } from './settings';
 import { countRecords, createEmptySnapshot, ensureCollection } from './snapshot';
 
@@ -30,18 +30,18 @@ function createDevice(records, tombstones = {}, settingsOverrides = {}) {
   return { settings, snapshot };
 }
 
-function createPlan(local, file, { answers = {}, job = UNOBSERVED_JOB, ...choices } = {}) {
+async function createPlan(local, file, { answers = {}, job = UNOBSERVED_JOB, ...choices } = {}) {
   const [localData, fileData] = [local, file].map((data) =>
     Array.isArray(data) ? createDevice(data) : data,
   );
   const matchAnswers = new Map(Object.entries(answers));
-  return planRestore(
-    localData,
-    fileData,
-    { ...DEFAULT_RESTORE_CHOICES, matchAnswers, ...choices },
-    { now, timeZone: 'UTC' },
-    job,
-  );
+  const input = {
+    local: localData,
+    backup: fileData,
+    choices: { ...DEFAULT_RESTORE_CHOICES, matchAnswers, ...choices },
+  };
+  const changes = await computeRestoreChanges(input, now, UNOBSERVED_JOB);
+  return { ...(await planRestore(input, { now, timeZone: 'UTC' }, job)), changes };
 }
 
 const formatIds = (lists) =>

@@ -24,3 +24,10 @@ test('the timeline mixes four trackers, and scrolls to its oldest entry with few
     expect([...seenRows].join()).toContain(text);
   expect(await rows.count()).toBeLessThan(seenRows.size / 2);
 });
+
+test('earlier illness episodes load on scrolling, and each opens its own report', async ({ app }) => {
+  await restoreSampleHousehold(app, { entryCount: 6000 });
+  await app.tapControl('Illness episodes');
+  await app.tapControl("Doctor's report, 22 Dec 2024");
+  await expect(app.scope).toContainText(/Report for Mia22 Dec 2024 – 27 Dec 2024[^]*Cherry syrup: 6 doses/);
+});

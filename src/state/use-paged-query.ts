@@ -40,8 +40,9 @@ export function usePagedQuery<Page extends { nextCursor?: unknown }>(
   return {
     query,
     loadNextPage() {
-      if (query.data?.at(-1)?.nextCursor !== undefined)
-        setRequest({ loadPages, pageCount: query.data.length + 1 });
+      // The last requested page is undefined while it loads, so repeated calls request only one more.
+      if (query.data?.[pageCount - 1]?.nextCursor !== undefined)
+        setRequest({ loadPages, pageCount: pageCount + 1 });
     },
   };
 }

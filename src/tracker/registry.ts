@@ -31,6 +31,5 @@ export const RegistryContext = createContext<RegistrySource | undefined>(undefin
 
 /** Suspends if a link opened the screen before the registry had loaded. */
 export function useRegistry(): Registry {
-  const { registryModule } = useRequiredContext(RegistryContext);
-  return registryModule.value ?? use(registryModule.loadValue());
+  return use(useRequiredContext(RegistryContext).registryModule.loadValue());
 }

@@ -16,7 +16,11 @@ export function createLazyModule<T>(
   const lazyModule: LazyModule<T> = {
     loadValue: () =>
       (request ??= importValue().then(
-        (value) => (lazyModule.value = value),
+        (value) => {
+          // With these fields, React's `use` reads the promise without suspending.
+          void Object.assign(request as Promise<T>, { status: 'fulfilled', value });
+          return (lazyModule.value = value);
+        },
         (error: unknown) => {
           request = undefined;
           throw error;

@@ -44,6 +44,8 @@ export const doseMessages = {
     `${amount} is more than the saved dose of ${savedAmount}.`,
   futureDose: "A dose is logged for a time still to come. Check this phone's clock.",
   sharedIngredient: (medications: string[], ingredient: string): string =>
-    `Counted with ${medications.join(' and ')}, which also ${medications.length === 1 ? 'contains' : 'contain'} ${ingredient}.`,
+    medications.every((name) => name.toLowerCase() === ingredient.toLowerCase())
+      ? `Counted with the other medication named ${ingredient}.`
+      : `Counted with ${medications.join(' and ')}, which also ${medications.length === 1 ? 'contains' : 'contain'} ${ingredient}.`,
   partialDose: (amount: string, savedAmount: string): string => `${amount} of ${savedAmount} given.`,
 };

@@ -37,6 +37,22 @@ export async function previewImport(
 }
 
 /**
+ * Returns one random id for each of `items`, grouped by prefix. Inserted in this order, they fill the primary
+ * key's index a region at a time. In random order, a large import overflows SQLite's page cache.
+ */
+async function generateClusteredIds(
+  items: readonly unknown[],
+  generateId: () => string,
+  job: Job,
+): Promise<string[]> {
+  const idsByPrefix: Record<string, string[]> = {};
+  await processInBatches(items, job, (batch) => {
+    for (const id of batch.map(() => generateId())) (idsByPrefix[id.slice(0, 2)] ??= []).push(id);
+  });
+  return Object.values(idsByPrefix).flat();
+}
+
+/**
  * Adds the new entries in one transaction, and returns their number. It looks for duplicates and overlaps again
  * inside the transaction, so a stale preview cannot add an entry twice. Cancelling `job` rolls back.
  */
@@ -52,10 +68,17 @@ export async function commitImport(
     const { db, now } = transaction;
     const storedEntries = await listProfileEntries(db, repository, profileId, createSubJob(job, 0, 0.1));
     const plan = await planImport(result, request, storedEntries, createSubJob(job, 0.1, 0.15));
+    const ids = await generateClusteredIds(plan.entries, generateId, createSubJob(job, 0.15, 0.2));
     const entries: Entry[] = [];
-    await processInBatches(plan.entries, createSubJob(job, 0.15, 0.25), (batch) => {
+    await processInBatches(plan.entries, createSubJob(job, 0.2, 0.25), (batch) => {
       for (const { fields } of batch)
-        entries.push({ id: generateId(), profileId, createdAt: now, updatedAt: now, ...fields });
+        entries.push({
+          id: ids[entries.length] as string,
+          profileId,
+          createdAt: now,
+          updatedAt: now,
+          ...fields,
+        });
     });
     await upsertRows(transaction, repository.table, entries, createSubJob(job, 0.25, 1));
     return entries.length;

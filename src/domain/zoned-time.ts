@@ -2,8 +2,6 @@ import { addDays, type DateRange } from './local-date';
 import { DAY_MS, type Instant, type LocalDate, type LocalTime, type TimeRange } from './time';
 import { getUtcOffsetMs } from './utc-offset';
 
-export { getUtcOffsetMs };
-
 export interface LocalDateTime {
   date: LocalDate;
   time: LocalTime;

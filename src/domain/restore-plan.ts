@@ -162,10 +162,12 @@ function mergeSettings(
   };
 }
 
-/** The two snapshots after matching, and their merge after the user's choices. */
-interface MergeResult extends Pick<RestorePlan, 'matching' | 'localDeletions' | 'fileDeletions'> {
+/** The local snapshot after matching, and the merge after the user's choices. */
+interface MergeResult extends Pick<
+  RestorePlan,
+  'matching' | 'localDeletions' | 'fileDeletions' | 'profiles' | 'medications'
+> {
   local: Snapshot;
-  file: Snapshot;
   merged: Snapshot;
   settings: Settings;
 }
@@ -200,7 +202,16 @@ async function mergeDeviceData(
     await resolveOrphans(merged, medications, now, createStep());
 
   const settings = mergeSettings(localData, backup, merged, matching);
-  return { matching, local, file, merged, settings, localDeletions, fileDeletions };
+  return {
+    matching,
+    local,
+    merged,
+    settings,
+    localDeletions,
+    fileDeletions,
+    profiles: [...collectRecords(getProfiles, [file, local, merged]).values()],
+    medications: [...collectRecords(getMedications, [file, local, merged]).values()],
+  };
 }
 
 /** Describes what merging `input.backup` into `input.local` would change. See docs/backup.md. */
@@ -210,14 +221,10 @@ export async function planRestore(
   job: Job,
 ): Promise<RestorePlan> {
   const createStep = splitJob(job, 3);
-  const { local, file, merged, settings, ...result } = await mergeDeviceData(
-    input,
-    context.now,
-    createStep(),
-  );
+  const { local, merged, settings, ...result } = await mergeDeviceData(input, context.now, createStep());
   const { added, updated } = await listEdits(local, merged, createStep());
   // The plan outlives the merge, so it refers to the file's own records instead of the copies made by matching.
-  for (const [collection, records] of file === input.backup.snapshot ? [] : added)
+  for (const [collection, records] of result.matching.aliases.size > 0 ? added : [])
     added.set(
       collection,
       records.map((record) => findRecord(input.backup.snapshot, collection, record.id) ?? record),
@@ -235,8 +242,6 @@ export async function planRestore(
       deletesRecords ||
       added.size + updated.size + result.matching.combinedRecords.size > 0,
     doseConflicts: await checkMergedDoses(local, merged, context, createStep()),
-    profiles: [...collectRecords(getProfiles, [file, local, merged]).values()],
-    medications: [...collectRecords(getMedications, [file, local, merged]).values()],
   };
 }
 

@@ -41,7 +41,7 @@ export function createEmptySnapshot(settings: VersionedPreferences): Snapshot {
   const { tempUnit, weightUnit, waterUnit, waterGoalMl, feverThresholdC, theme, updatedAt } = settings;
   return {
     preferences: { tempUnit, weightUnit, waterUnit, waterGoalMl, feverThresholdC, theme, updatedAt },
-    collections: new Map([PROFILES, MEDICATIONS].map((name) => [name, new Map()])),
+    collections: new Map([PROFILES, MEDICATIONS].map((name) => [name, new Map<string, SnapshotRecord>()])),
     tombstones: new Map(),
   };
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { countRecords, type RecordLists } from '@/domain/snapshot';
-import type { DeletionMessages } from '@/i18n/messages/backup-restore';
+import { restoreMessages, type DeletionMessages } from '@/i18n/messages/backup-restore';
 import { ChoiceGroup } from '@/ui/chip';
 import { Headline } from '@/ui/headline';
 import { Notice } from '@/ui/notice';
@@ -34,7 +34,7 @@ export function DeletionSection({
   if (recordCount === 0) return null;
   const describeOutcome = isUndone ? messages.undone : messages.accepted;
   const summaryLines = summarizeRecords(records, context).map(({ label, value }) =>
-    messages.collectionSummary(label, value),
+    restoreMessages.collectionSummary(label, value),
   );
   const choices = [
     { value: false, label: messages.accept },

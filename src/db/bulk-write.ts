@@ -6,6 +6,13 @@ import type { Job } from '@/domain/job';
 import type { Transaction } from './database';
 
 const BATCH_SIZE = 1000;
+const DEFAULT_CACHE_KIB = 2000;
+/** Random ids touch every page of the id index, which the default cache would write out again and again. */
+const BULK_CACHE_KIB = 32_000;
+
+async function setCacheSize({ db }: Transaction, sizeKib: number): Promise<void> {
+  await db.run(sql.raw(`PRAGMA cache_size = -${sizeKib}`));
+}
 
 /**
  * Inserts `rows` exactly as given, replacing any with the same `id`. Each batch is bound as one JSON
@@ -29,6 +36,8 @@ export async function upsertRows(
       .join(),
   );
 
+  const isLarge = rows.length > BATCH_SIZE;
+  if (isLarge) await setCacheSize(transaction, BULK_CACHE_KIB);
   for (let offset = 0; offset < rows.length; offset += BATCH_SIZE) {
     const batch = rows.slice(offset, offset + BATCH_SIZE).map((row) =>
       columns.map((column) => {
@@ -41,4 +50,5 @@ export async function upsertRows(
     );
     await job?.reportProgress((offset + batch.length) / rows.length);
   }
+  if (isLarge) await setCacheSize(transaction, DEFAULT_CACHE_KIB);
 }

@@ -37,6 +37,7 @@ module.exports = {
       displayName: platform,
       preset: `jest-expo/${platform}`,
       testMatch: ['**/*.phone.test.js'],
+      resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['<rootDir>/test/native-module-mocks.js'],
     })),
   ],

@@ -124,6 +124,8 @@ test('an update leaves an open form and its chunks intact, and applies at the ne
   await page.close();
   const worker = await nextWorker;
   await expect.poll(() => worker.evaluate(() => self.serviceWorker.state)).toBe('activated');
+  // The closed page releases its lock on the database asynchronously.
+  await expect.poll(() => worker.evaluate(async () => (await navigator.locks.query()).held)).toEqual([]);
   const nextPage = await context.newPage();
   await nextPage.goto('/');
   await expect(nextPage.locator('#root[data-release="next"]')).toContainText('39.1');

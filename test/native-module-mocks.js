@@ -1,4 +1,6 @@
 // Third-party native modules that jest-expo does not mock. No module of the app is mocked.
+require('@shopify/flash-list/jestSetup');
+require('@shopify/react-native-skia/jestSetup');
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('react-native-localize', () => ({
@@ -21,3 +23,11 @@ for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialT
   jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({
     open: jest.fn(),
   }));
+
+// FlashList's mock measures items narrower than their list, which no real layout does.
+require('@shopify/flash-list/dist/recyclerview/utils/measureLayout').measureItemLayout.mockReturnValue({
+  x: 0,
+  y: 0,
+  width: 400,
+  height: 100,
+});

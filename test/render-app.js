@@ -5,15 +5,18 @@ import { AppState } from 'react-native';
 import { createPlatformDependencies } from '@/adapters/platform-dependencies';
 import { createApp } from '@/bootstrap/create-app';
 
-import { SettableClock } from '../dev/settable-clock';
-import { createConnection, TEST_NOW } from './sqlite';
+import { insertHousehold } from '../dev/insert-household';
+import { createTestDatabase } from './sqlite';
+
+// expo-router's testing library replaces Reanimated with a mock that lacks the hooks of the charts.
+jest.dontMock('react-native-reanimated');
 
 const toPrefixPattern = (name) => (typeof name === 'string' ? new RegExp(`^${RegExp.escape(name)}`) : name);
 
-/** Renders a fresh installation with the phone adapters, in-memory SQLite and a fixed clock. */
-export async function renderApp() {
-  const connection = createConnection();
-  const clock = new SettableClock({ getNow: () => TEST_NOW });
+/** Renders the app with the phone adapters, in-memory SQLite and a fixed clock. Without `household`, it is empty. */
+export async function renderApp(household) {
+  const { connection, clock, database } = await createTestDatabase();
+  if (household) await insertHousehold(database, household);
   const App = createApp(
     { ...createPlatformDependencies(), clock, openConnection: async () => connection },
     getMockContext('src/app'),

@@ -101,3 +101,27 @@ test('two caregivers merge separately created records and see doses that are too
   await chooseFile(app, backup);
   await expect(app.getText('Nothing would change')).toBeVisible();
 });
+
+test('a backup brings back an entry that was deleted by mistake', async ({ app, page }) => {
+  await app.completeOnboarding();
+  await app.logTemperature(38.5);
+  await page.goto('/backup');
+  await app.selectChip('No passphrase');
+  const backup = await downloadBackup(app);
+  await app.tapControl('Temperature');
+  await app.tapControl(/38\.5 °C/);
+  await app.tapControl('Delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await app.expectScreen('Temperature');
+  await app.goBack();
+
+  await app.tapControl('Settings');
+  await app.tapControl('Restore or merge');
+  await chooseFile(app, backup);
+  await expect(app.getText('1 record in the backup stays deleted.')).toBeVisible();
+  await expect(app.getText(/^38\.5 °C$/)).toBeVisible();
+  await app.selectChip('Bring back');
+  await app.tapControl('Merge');
+  await app.expectScreen('Kid A');
+  await expect(app.getText('38.5 °C')).toBeVisible();
+});

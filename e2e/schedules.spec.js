@@ -54,6 +54,7 @@ test('a course shows due, given and missed doses, reaches the calendar, and offe
   await app.openDoseForm('Course A');
   await app.tapControl('Save');
   await expect(app.getText('The dose due at 08:00 was already given at 08:05.')).toBeVisible();
+  await expect(app.getText('Wait 1 h: the next safe dose is at 19:00.')).toBeVisible();
   await app.tapControl('Cancel');
   await app.goBack();
 

@@ -2,7 +2,7 @@ import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
 /** A Monday. */
-export const START_DATE = '2025-01-06';
+const START_DATE = '2025-01-06';
 
 /** Parses a UTC time on `START_DATE`, such as `10:00`, or on a day relative to it, such as `08:00 +1`. */
 export function parseTime(text) {

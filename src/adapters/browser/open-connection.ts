@@ -6,7 +6,7 @@ import {
 
 import { DATABASE_NAME, openSqliteConnection } from '../sqlite-connection';
 
-const LOCK_TIMEOUT_MS = 1500;
+const LOCK_TIMEOUT_MS = 4000;
 const RETRY_DELAY_MS = 100;
 const MAX_ATTEMPTS = 50;
 

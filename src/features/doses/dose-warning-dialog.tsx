@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Medication } from '@/domain/medication';
+import type { Instant } from '@/domain/time';
 import { describeViolation } from '@/i18n/describe-dose';
 import { commonMessages } from '@/i18n/messages/common';
 import { doseFormMessages } from '@/i18n/messages/dose-form';
@@ -28,7 +29,8 @@ interface DoseWarningDialogProps {
 const styles = StyleSheet.create({ reversed: { flexDirection: 'column-reverse' } });
 
 function describeWait(
-  { nextSafeAt, givenAt }: DoseWarning,
+  givenAt: Instant,
+  nextSafeAt: Instant,
   { formatter, now }: ProfileContext,
 ): string | undefined {
   if (nextSafeAt <= givenAt) return undefined;
@@ -40,12 +42,14 @@ function describeWait(
 
 /** The red warning with all its reasons, followed by the second confirmation. */
 export function DoseWarningDialog({ context, medication, warning }: DoseWarningDialogProps): ReactElement {
-  const { violations, nextSafeAt } = warning;
+  const { violations, givenAt } = warning;
+  // After a duplicate scheduled dose, an earlier time than the next window would invite an extra dose.
+  const nextSafeAt = Math.max(warning.nextSafeAt, warning.nextWindowAt ?? -Infinity);
   const { updateValues, submitForm } = useFormValues<DoseValues>();
   const closeForm = useCloseForm();
   const [isConfirming, setConfirming] = useState(false);
   const reasons = violations.map((violation) => describeViolation(violation, context.formatter, nextSafeAt));
-  const wait = describeWait(warning, context);
+  const wait = describeWait(givenAt, nextSafeAt, context);
   const [partialDoseId] = violations.flatMap((violation) =>
     'dose' in violation && violation.dose.partialDose ? [violation.dose.id] : [],
   );

@@ -1,7 +1,3 @@
-// Defines the global `SkiaViewApi`. Skia never uses this import's value in a browser, so with Metro's
-// `inlineRequires` a development build would not evaluate it.
-import '@shopify/react-native-skia/lib/module/specs/NativeSkiaModule';
-
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitWasm from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { Asset } from 'expo-asset';

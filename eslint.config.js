@@ -27,7 +27,7 @@ module.exports = defineConfig([
       'import/ignore': ['node_modules'],
     },
     rules: {
-      'react-hooks/exhaustive-deps': ['error', { additionalHooks: '^useDatabaseQuery$' }],
+      'react-hooks/exhaustive-deps': ['error', { additionalHooks: '^use(Database|Range)Query$' }],
     },
   },
   {

@@ -3,9 +3,10 @@ import { memo, type ComponentProps, type ReactElement } from 'react';
 
 import { commonMessages } from '@/i18n/messages/common';
 import { useAppSnapshot } from '@/state/app-context';
-import { FeedbackProvider } from '@/ui/feedback';
 import { MessageScreen } from '@/ui/message-screen';
 import { useColors } from '@/ui/theme';
+
+import { AppProviders } from './app-providers';
 
 export function AppStack({ children }: Pick<ComponentProps<typeof Stack>, 'children'>): ReactElement {
   return (
@@ -37,12 +38,16 @@ const GuardedStack = memo(function GuardedStack({
   );
 });
 
-export function RootLayout(): ReactElement {
+function RootStack(): ReactElement {
   const { settings, profiles } = useAppSnapshot();
+  return <GuardedStack hasAgreed={settings.termsAcceptedAt !== null} hasProfile={profiles.length > 0} />;
+}
+
+export function RootLayout(): ReactElement {
   return (
-    <FeedbackProvider>
-      <GuardedStack hasAgreed={settings.termsAcceptedAt !== null} hasProfile={profiles.length > 0} />
-    </FeedbackProvider>
+    <AppProviders>
+      <RootStack />
+    </AppProviders>
   );
 }
 

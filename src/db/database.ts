@@ -1,4 +1,4 @@
-import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { observable, runInAction } from 'mobx';
 
 import type { Instant } from '@/domain/time';
@@ -6,9 +6,10 @@ import type { Clock } from '@/ports/clock';
 import type { DatabaseConnection } from '@/ports/database-connection';
 
 import { sanitizeDatabaseError } from './errors';
+import { createTrackingDriver, QueryCache, type Query } from './query-cache';
 import { runTransaction } from './run-transaction';
 
-export type QueryRunner = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'values'>;
+export type { QueryRunner } from './query-cache';
 
 export interface Transaction {
   db: Omit<SqliteRemoteDatabase, 'transaction' | 'batch' | 'get'>;
@@ -21,7 +22,7 @@ export interface Transaction {
  * every read sees one committed state. A callback must not call back into this class: it would deadlock.
  */
 export class Database {
-  private readonly db: SqliteRemoteDatabase;
+  private readonly cache: QueryCache;
   private readonly revision = observable.box(0);
   private readonly activeReads = new Set<Promise<unknown>>();
   private lastWrite: Promise<unknown> = Promise.resolve();
@@ -30,9 +31,7 @@ export class Database {
     private readonly connection: DatabaseConnection,
     private readonly clock: Clock,
   ) {
-    this.db = drizzle(async (sql, parameters) => ({
-      rows: await connection.executeStatement(sql, parameters),
-    }));
+    this.cache = new QueryCache(connection);
   }
 
   /** Observable. Increments after each committed transaction. */
@@ -40,8 +39,8 @@ export class Database {
     return this.revision.get();
   }
 
-  async runQuery<T>(query: (db: QueryRunner) => PromiseLike<T>): Promise<T> {
-    const result = this.lastWrite.then(() => query(this.db));
+  async runQuery<T>(query: Query<T>): Promise<T> {
+    const result = this.lastWrite.then(() => this.cache.runQuery(query));
     this.activeReads.add(result);
     try {
       return await result;
@@ -57,9 +56,13 @@ export class Database {
    * screen that the caller then reveals never shows the state before the write.
    */
   async commitTransaction<T>(write: (transaction: Transaction) => Promise<T>): Promise<T> {
-    const result = await this.runExclusively((connection) =>
-      runTransaction(connection, () => write({ db: this.db, now: this.clock.getNow() })),
-    );
+    const result = await this.runExclusively(async (connection) => {
+      const writtenTables = new Set<string>();
+      const db = createTrackingDriver(connection, writtenTables, (sql) => !sql.startsWith('select'));
+      const value = await runTransaction(connection, () => write({ db, now: this.clock.getNow() }));
+      this.cache.invalidateTables(writtenTables);
+      return value;
+    });
     runInAction(() => this.revision.set(this.revision.get() + 1));
     await Promise.allSettled(this.activeReads);
     return result;

@@ -2,6 +2,7 @@ import { compareStructural, computed, observable, reaction, runInAction, type IO
 
 import type { Database, Transaction } from '@/db/database';
 import { loadHousehold, saveDeviceState, savePreferences, type Household } from '@/db/household';
+import type { Query } from '@/db/query-cache';
 import type { Profile } from '@/domain/profile';
 import { createDefaultSettings, type DeviceState, type Preferences } from '@/domain/settings';
 import type { Instant, LocalDate } from '@/domain/time';
@@ -32,6 +33,9 @@ export class AppStore {
     const activeProfile = profiles.find(({ id }) => id === settings.activeProfileId) ?? profiles[0];
     return { ...household, activeProfile, now, today: formatter.today, timeZone: locale.timeZone, formatter };
   });
+
+  private readonly householdQuery: Query<Household> = (db) =>
+    loadHousehold(db, createDefaultSettings(this.minuteClock.locale));
 
   constructor(
     readonly dependencies: AppDependencies,
@@ -72,8 +76,8 @@ export class AppStore {
 
   private reloadHousehold(): void {
     this.database
-      .runQuery(async (db) => {
-        const household = await loadHousehold(db, createDefaultSettings(this.minuteClock.locale));
+      .runQuery(async (_db, runCached) => {
+        const household = await runCached(this.householdQuery);
         runInAction(() => this.household.set(household));
       })
       .catch((error: unknown) => console.error('loadHousehold failed', error));

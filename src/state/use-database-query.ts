@@ -1,7 +1,7 @@
-import { compareStructural, reaction } from 'mobx';
+import { compareStructural, computed, reaction, type IObservableValue } from 'mobx';
 import { useLayoutEffect, useReducer, useState, type DependencyList } from 'react';
 
-import type { QueryRunner } from '@/db/database';
+import type { Query } from '@/db/query-cache';
 
 import { useAppStore } from './app-context';
 
@@ -10,43 +10,61 @@ export type QueryState<T> =
   | { status: 'failed'; data?: undefined; retryQuery(): void }
   | { status: 'ready'; data: T };
 
+interface QueryOptions {
+  /** If false, commits are ignored, as suits the data from which a form starts. */
+  isLive?: boolean;
+  /** An observable that `query` reads. A change runs it again. */
+  trigger?: Pick<IObservableValue<unknown>, 'get'>;
+}
+
 /**
  * Runs `query` on mount, after each commit, and when `dependencies` change. The previous result stays
  * until the next arrives, so nothing flickers; a failure discards it, so nothing stale remains.
- * Without `isLive`, commits are ignored, as suits the data from which a form starts.
  */
 export function useDatabaseQuery<T>(
-  query: (db: QueryRunner) => Promise<T>,
+  query: Query<T>,
   dependencies: DependencyList,
-  { isLive = true } = {},
+  { isLive = true, trigger }: QueryOptions = {},
 ): QueryState<T> {
   const { database } = useAppStore();
   const [state, setState] = useState<QueryState<T>>({ status: 'loading' });
   const [attempt, retryQuery] = useReducer((count: number) => count + 1, 0);
 
   useLayoutEffect(() => {
-    let isCurrent = true;
+    let latestRun: object | undefined;
     let lastState: QueryState<T> | undefined;
-    const publishState = (nextState: QueryState<T>): void => {
-      if (isCurrent && !compareStructural(lastState, nextState)) setState((lastState = nextState));
-    };
+    // The cache is keyed by function, so each value of `trigger` gets a function of its own.
+    const cachedQuery = computed((): Query<T> => {
+      trigger?.get();
+      return query.bind(undefined);
+    });
     const runQuery = (): void => {
+      const run = (latestRun = { query: cachedQuery.get() });
+      const publishState = (nextState: QueryState<T>): void => {
+        if (run === latestRun && !compareStructural(lastState, nextState)) setState((lastState = nextState));
+      };
       database
-        .runQuery(async (db) => publishState({ status: 'ready', data: await query(db) }))
+        .runQuery(async (_db, runCached) =>
+          publishState({ status: 'ready', data: await runCached(run.query) }),
+        )
         .catch((error: unknown) => {
           console.error('Query failed', error);
           publishState({ status: 'failed', retryQuery });
         });
     };
-    const disposeReaction = reaction(() => isLive && database.databaseRevision, runQuery, {
-      fireImmediately: true,
-    });
+    const disposeReaction = reaction(
+      () => [isLive && database.databaseRevision, cachedQuery.get()],
+      runQuery,
+      {
+        fireImmediately: true,
+      },
+    );
     return () => {
-      isCurrent = false;
+      latestRun = undefined;
       disposeReaction();
     };
     // eslint-disable-next-line react-hooks/exhaustive-deps -- `dependencies` is checked at each call site.
-  }, [database, attempt, isLive, ...dependencies]);
+  }, [database, attempt, isLive, trigger, ...dependencies]);
 
   return state;
 }

@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
 
-import type { QueryRunner } from '@/db/database';
+import type { Query, QueryRunner } from '@/db/query-cache';
 
-import { useAppStore } from './app-context';
 import { useDatabaseQuery, type QueryState } from './use-database-query';
 
 /** Loads the page after `previous`, or the first page. `nextCursor` is unset on the last page. */
@@ -11,38 +10,34 @@ export type PageLoader<Page extends { nextCursor?: unknown }> = (
   previous: Page | undefined,
 ) => Promise<Page>;
 
-/** Returns a function that loads the first `pageCount` pages, reusing those loaded at the same revision. */
-function createPageCache<Page extends { nextCursor?: unknown }>(
+/** The query for `pageCount` pages extends the cached result of the query for one page fewer. */
+function createPageQueries<Page extends { nextCursor?: unknown }>(
   loadPage: PageLoader<Page>,
-): (db: QueryRunner, pageCount: number, revision: number) => Promise<Page[]> {
-  let cache: { revision: number; pages: Page[] } | undefined;
-  return async (db, pageCount, revision) => {
-    const pages = cache?.revision === revision ? [...cache.pages] : [await loadPage(db, undefined)];
-    while (pages.length < pageCount && pages.at(-1)?.nextCursor !== undefined)
-      pages.push(await loadPage(db, pages.at(-1)));
-    cache = { revision, pages };
-    return pages;
-  };
+): (pageCount: number) => Query<Page[]> {
+  const queries: Query<Page[]>[] = [];
+  const getQuery = (pageCount: number): Query<Page[]> =>
+    (queries[pageCount] ??= async (db, runCached) => {
+      const pages = pageCount > 1 ? await runCached(getQuery(pageCount - 1)) : [];
+      const previous = pages.at(-1);
+      return previous && previous.nextCursor === undefined ? pages : [...pages, await loadPage(db, previous)];
+    });
+  return getQuery;
 }
 
 /** Keyset pagination. `loadPage` must be memoized: a new function restarts from the first page. */
 export function usePagedQuery<Page extends { nextCursor?: unknown }>(
   loadPage: PageLoader<Page>,
 ): { query: QueryState<Page[]>; loadNextPage(): void } {
-  const { database } = useAppStore();
-  const loadPages = useMemo(() => createPageCache(loadPage), [loadPage]);
-  const [request, setRequest] = useState({ loadPages, pageCount: 1 });
-  const pageCount = request.loadPages === loadPages ? request.pageCount : 1;
-  const query = useDatabaseQuery(
-    (db) => loadPages(db, pageCount, database.databaseRevision),
-    [database, loadPages, pageCount],
-  );
+  const getQuery = useMemo(() => createPageQueries(loadPage), [loadPage]);
+  const [request, setRequest] = useState({ getQuery, pageCount: 1 });
+  const pageCount = request.getQuery === getQuery ? request.pageCount : 1;
+  const query = useDatabaseQuery((_db, runCached) => runCached(getQuery(pageCount)), [getQuery, pageCount]);
   return {
     query,
     loadNextPage() {
       // The last requested page is undefined while it loads, so repeated calls request only one more.
       if (query.data?.[pageCount - 1]?.nextCursor !== undefined)
-        setRequest({ loadPages, pageCount: pageCount + 1 });
+        setRequest({ getQuery, pageCount: pageCount + 1 });
     },
   };
 }

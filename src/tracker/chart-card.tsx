@@ -1,4 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { runInAction } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
 
 import { trackerMessages } from '@/i18n/messages/tracker';
 import { Button, type Action } from '@/ui/button';
@@ -8,19 +10,19 @@ import type { ChartProps } from '@/ui/chart/chart-props';
 import { ChoiceGroup, toChoices } from '@/ui/chip';
 import { Caption, Text } from '@/ui/text';
 
-/** The length of a chart's range, in days. */
-type RangeDays = keyof typeof trackerMessages.ranges;
+import type { RangeSelection } from './use-range-query';
 
-export interface RangeSelection {
-  choices: readonly RangeDays[];
-  value: RangeDays;
-  onChange(value: RangeDays): void;
-}
-
-export function useRangeSelection(choices: readonly RangeDays[], initialValue: RangeDays): RangeSelection {
-  const [value, onChange] = useState(initialValue);
-  return { choices, value, onChange };
-}
+const RangeChips = observer(function RangeChips({ choices, selectedDays }: RangeSelection): ReactElement {
+  return (
+    <ChoiceGroup
+      label={trackerMessages.chartRange}
+      choices={toChoices(choices, trackerMessages.ranges)}
+      value={selectedDays.get()}
+      isStretched
+      onChange={(days) => runInAction(() => selectedDays.set(days))}
+    />
+  );
+});
 
 interface ChartCardProps extends ChartProps {
   range?: RangeSelection;
@@ -37,14 +39,7 @@ export function ChartCard({ range, addAction, ...chart }: ChartCardProps): React
   return (
     <Card>
       <CardSection>
-        {range && (
-          <ChoiceGroup
-            {...range}
-            label={trackerMessages.chartRange}
-            choices={toChoices(range.choices, trackerMessages.ranges)}
-            isStretched
-          />
-        )}
+        {range && <RangeChips {...range} />}
         {values.length > 1 && <Chart {...chart} />}
         {onlyValue && (
           <>

@@ -5,13 +5,14 @@ import type { DailyTotal } from '@/domain/daily-total';
 import { getTrailingDateRange, type DateRange } from '@/domain/local-date';
 import { calculateMean } from '@/domain/math';
 import { trackerMessages } from '@/i18n/messages/tracker';
-import { useDatabaseQuery, type QueryState } from '@/state/use-database-query';
+import type { QueryState } from '@/state/use-database-query';
 import type { ChartProps } from '@/ui/chart/chart-props';
 
-import { ChartCard, useRangeSelection, type RangeSelection } from './chart-card';
+import { ChartCard } from './chart-card';
 import { getDateChartProps, toBarSeries } from './date-chart';
 import type { ProfileContext } from './profile-context';
 import type { TrackerProps } from './tracker-definition';
+import { useRangeQuery, type RangeSelection } from './use-range-query';
 
 interface DailyTotalsData {
   dates: DateRange;
@@ -22,15 +23,14 @@ export function useDailyTotals(
   { profileId, today }: ProfileContext,
   listTotals: DailyTotalsQuery,
 ): { range: RangeSelection; query: QueryState<DailyTotalsData> } {
-  const range = useRangeSelection([7, 30, 90], 7);
-  const query = useDatabaseQuery(
-    async (db) => {
-      const dates = getTrailingDateRange(today, range.value);
+  return useRangeQuery(
+    async (db, rangeDays) => {
+      const dates = getTrailingDateRange(today, rangeDays);
       return { dates, totals: await listTotals(db, profileId, dates) };
     },
-    [profileId, today, range.value, listTotals],
+    [profileId, today, listTotals],
+    { choices: [7, 30, 90], initialDays: 7 },
   );
-  return { range, query };
 }
 
 interface DailyTotalsChartProps

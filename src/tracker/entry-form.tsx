@@ -110,13 +110,15 @@ function EntryForm<T extends Entry, Values extends object, Data>({
 export function createEntryForm<T extends Entry, Values extends object, Data = undefined>(
   definition: EntryFormDefinition<T, Values, Data>,
 ): ComponentType<TrackerFormProps> {
-  return function TrackerForm(props) {
+  const { loadData } = definition;
+  if (!loadData) {
+    return function TrackerForm(props) {
+      return <EntryForm {...props} definition={definition} data={undefined as Data} />;
+    };
+  }
+  return function PrefilledTrackerForm(props) {
     const profileId = props.entry?.profileId ?? props.context.profileId;
-    const query = useDatabaseQuery(
-      async (db) => (await definition.loadData?.(db, profileId)) as Data,
-      [profileId],
-      { isLive: false },
-    );
+    const query = useDatabaseQuery((db) => loadData(db, profileId), [profileId], { isLive: false });
     return (
       <QueryResult query={query} isScreen>
         {(data) => <EntryForm {...props} definition={definition} data={data} />}

@@ -16,6 +16,7 @@ import { columnStyles } from '@/ui/screen-frame';
 import { Caption, Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
 import { SPACE } from '@/ui/tokens';
+import { useHasPainted } from '@/ui/use-has-painted';
 
 import { DeletableEntryRow, EntryRow } from './entry-row';
 import { HistoryHeading } from './history-heading';
@@ -44,8 +45,9 @@ export interface EntryHistoryListProps {
   describeEntry?(entry: Entry): HeadlineProps;
 }
 
+const FIRST_FRAME_ITEM_COUNT = 5;
 const FIRST_PAGE_SIZE = 20;
-const PAGE_SIZE = 60;
+const PAGE_SIZE = 40;
 
 const useStyles = createStyles((colors) => ({
   header: { padding: SPACE.lg, paddingBottom: 0, gap: SPACE.lg },
@@ -109,6 +111,7 @@ export function EntryHistoryList(props: EntryHistoryListProps): ReactNode {
     () => new Map(pages?.flatMap((page) => page.totals.map(({ date, total }) => [date, total]))),
     [pages],
   );
+  const hasPainted = useHasPainted(pages !== undefined && header !== undefined);
   const loadedEndDate = pages?.[0]?.endDate;
 
   function renderItem({ item }: { item: HistoryItem }): ReactElement {
@@ -160,11 +163,12 @@ export function EntryHistoryList(props: EntryHistoryListProps): ReactNode {
     <QueryResult query={query}>
       {() => (
         <FlashList
-          data={items}
+          // FlashList fills a whole screen with rows although the header takes most of it.
+          data={hasPainted ? items : items.slice(0, FIRST_FRAME_ITEM_COUNT)}
           renderItem={renderItem}
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
-          onEndReached={loadNextPage}
+          onEndReached={hasPainted ? loadNextPage : undefined}
           onEndReachedThreshold={0.5}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ ...columnStyles.normal, paddingBottom: SPACE.xl }}

@@ -11,6 +11,13 @@ import { browserPrinter } from './printer';
 export function createDependencies(): AppDependencies {
   return {
     ...commonDependencies,
+    localeProvider: {
+      // In a browser, react-native-localize keeps the time zone in which the page was loaded.
+      getLocale: () => ({
+        ...commonDependencies.localeProvider.getLocale(),
+        timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      }),
+    },
     openConnection: openBrowserConnection,
     appWindow: browserAppWindow,
     fileExporter: browserFileExporter,

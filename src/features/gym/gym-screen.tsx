@@ -5,11 +5,11 @@ import { addDays, fromEpochDay, getStartOfWeek } from '@/domain/local-date';
 import { joinDetails } from '@/i18n/date-formatter';
 import { gymMessages } from '@/i18n/messages/gym';
 import { unitMessages } from '@/i18n/messages/units';
-import { useDatabaseQuery } from '@/state/use-database-query';
-import { ChartCard, useRangeSelection } from '@/tracker/chart-card';
+import { ChartCard } from '@/tracker/chart-card';
 import { getDateChartProps, toBarSeries } from '@/tracker/date-chart';
 import type { TrackerProps } from '@/tracker/tracker-definition';
 import { TrackerScreen } from '@/tracker/tracker-screen';
+import { useRangeQuery } from '@/tracker/use-range-query';
 import { Headline } from '@/ui/headline';
 
 import { listWorkoutMinutes } from './workout-queries';
@@ -18,10 +18,9 @@ export function GymScreen(props: TrackerProps): ReactElement {
   const { profileId, today, formatter } = props.context;
   const firstWeekday = formatter.getFirstWeekday();
   const currentWeek = getStartOfWeek(today, firstWeekday);
-  const range = useRangeSelection([30, 90, 365], 90);
-  const query = useDatabaseQuery(
-    async (db) => {
-      const startDate = getStartOfWeek(addDays(today, 1 - range.value), firstWeekday);
+  const { query, range } = useRangeQuery(
+    async (db, rangeDays) => {
+      const startDate = getStartOfWeek(addDays(today, 1 - rangeDays), firstWeekday);
       return {
         startDate,
         weeks: sumByWeek(
@@ -30,7 +29,8 @@ export function GymScreen(props: TrackerProps): ReactElement {
         ),
       };
     },
-    [profileId, today, firstWeekday, range.value],
+    [profileId, today, firstWeekday],
+    { choices: [30, 90, 365], initialDays: 90 },
   );
   const formatMinutes = (minutes: number): string => formatter.formatQuantity(minutes, unitMessages.minute);
 

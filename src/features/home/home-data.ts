@@ -1,25 +1,33 @@
-import type { QueryRunner } from '@/db/database';
+import type { Query } from '@/db/query-cache';
 import type { ProfileContext } from '@/tracker/profile-context';
-import type { LeadCard } from '@/tracker/registry';
+import type { LeadCard, Registry } from '@/tracker/registry';
 
 import { loadWatchedProfiles, type WatchedProfile } from './watch-strip';
 
 export interface HomeData {
   context: ProfileContext;
+  /** Unset while only the lead card has been loaded. */
+  registry: Registry | undefined;
   /** By tracker id. A card that the user has hidden has no entry. */
   summaries: Record<string, unknown>;
   watchedProfiles: WatchedProfile[];
 }
 
-export async function loadHomeData(
-  db: QueryRunner,
-  cards: readonly Pick<LeadCard, 'id' | 'loadSummary'>[],
+/** Each card's query is cached on its own, so a commit repeats only those of the tracker that it wrote to. */
+export function createHomeQuery(
   context: ProfileContext,
-): Promise<HomeData> {
-  const visibleCards = cards.filter(({ id }) => context.profile.cardVisibility[id] !== false);
-  const [summaries, watchedProfiles] = await Promise.all([
-    Promise.all(visibleCards.map(async (card) => [card.id, await card.loadSummary(db, context)] as const)),
-    loadWatchedProfiles(db, context),
-  ]);
-  return { context, summaries: Object.fromEntries(summaries), watchedProfiles };
+  leadCard: LeadCard,
+  registry: Registry | undefined,
+): Query<HomeData> {
+  const cardQueries = (registry?.trackers ?? [leadCard])
+    .filter(({ id }) => context.profile.cardVisibility[id] !== false)
+    .map((card): Query<[string, unknown]> => async (db) => [card.id, await card.loadSummary(db, context)]);
+  const watchQuery: Query<WatchedProfile[]> = (db) => loadWatchedProfiles(db, context);
+  return async (_db, runCached) => {
+    const [summaries, watchedProfiles] = await Promise.all([
+      Promise.all(cardQueries.map(runCached)),
+      runCached(watchQuery),
+    ]);
+    return { context, registry, summaries: Object.fromEntries(summaries), watchedProfiles };
+  };
 }

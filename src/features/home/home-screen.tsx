@@ -1,5 +1,5 @@
 import { compareStructural } from 'mobx';
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 
 import { homeMessages } from '@/i18n/messages/home';
 import { useAppSnapshot } from '@/state/app-context';
@@ -7,13 +7,13 @@ import { useDatabaseQuery } from '@/state/use-database-query';
 import { IllnessFooter } from '@/tracker/illness/illness-footer';
 import { createProfileContext, type ProfileContext } from '@/tracker/profile-context';
 import { QueryResult } from '@/tracker/query-result';
-import { RegistryContext, type LeadCard, type Registry } from '@/tracker/registry';
+import { RegistryContext, type LeadCard } from '@/tracker/registry';
 import { createLazyModule, useLazyModule } from '@/ui/lazy-module';
 import { ScreenFrame } from '@/ui/screen-frame';
 import { useHasPainted } from '@/ui/use-has-painted';
 import { useRequiredContext } from '@/ui/use-required-context';
 
-import { loadHomeData, type HomeData } from './home-data';
+import { createHomeQuery, type HomeData } from './home-data';
 import { HomeHeader } from './home-header';
 import { WatchStrip } from './watch-strip';
 
@@ -36,7 +36,7 @@ const HomeContent = memo(function HomeContent({
   context,
   summaries,
   watchedProfiles,
-}: HomeData & { leadCard: LeadCard; registry?: Registry }): ReactElement {
+}: HomeData & { leadCard: LeadCard }): ReactElement {
   const grid = useLazyModule(gridModule, useHasPainted());
   const { profile } = context;
   return (
@@ -44,7 +44,7 @@ const HomeContent = memo(function HomeContent({
       title={homeMessages.title}
       owner={profile}
       width="wide"
-      header={<HomeHeader profile={profile} />}
+      header={<HomeHeader key={profile.id} profile={profile} />}
       footer={<IllnessFooter profileId={profile.id} />}
     >
       <WatchStrip watchedProfiles={watchedProfiles} />
@@ -71,14 +71,13 @@ export function HomeScreen(): ReactElement {
   const snapshot = useAppSnapshot();
   const { leadCard, registryModule } = useRequiredContext(RegistryContext);
   const registry = registryModule.value;
-  const query = useDatabaseQuery(
-    async (db) => {
-      if (!snapshot.activeProfile) return undefined;
-      const context = createProfileContext(snapshot, snapshot.activeProfile);
-      return { ...(await loadHomeData(db, registry?.trackers ?? [leadCard], context)), registry };
-    },
+  const homeQuery = useMemo(
+    () =>
+      snapshot.activeProfile &&
+      createHomeQuery(createProfileContext(snapshot, snapshot.activeProfile), leadCard, registry),
     [snapshot, leadCard, registry],
   );
+  const query = useDatabaseQuery(async (db, runCached) => homeQuery?.(db, runCached), [homeQuery]);
   useLazyModule(registryModule, useHasPainted(query.status === 'ready'));
   return (
     <QueryResult query={query} isScreen>

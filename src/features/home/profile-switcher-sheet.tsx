@@ -26,10 +26,13 @@ export function ProfileSwitcherSheet({
   const { runWrite, showToast } = useFeedback();
 
   function switchProfile(activeProfileId: string): void {
-    onDismiss();
+    if (activeProfileId === activeProfile.id) return onDismiss();
     // A toast's follow-up action belongs to the previous profile.
     showToast(undefined);
-    runWrite(() => store.saveDeviceState({ activeProfileId }));
+    // The sheet stays until Home replaces it with the new profile's header, so no tap can reach the old profile.
+    const request = store.saveDeviceState({ activeProfileId });
+    request.catch(onDismiss);
+    runWrite(() => request);
   }
 
   function openScreen(pathname: string): void {

@@ -7,11 +7,11 @@ import { HOUR_MS } from '@/domain/time';
 import { joinDetails } from '@/i18n/date-formatter';
 import { sleepMessages } from '@/i18n/messages/sleep';
 import { unitMessages } from '@/i18n/messages/units';
-import { useDatabaseQuery } from '@/state/use-database-query';
-import { ChartCard, useRangeSelection } from '@/tracker/chart-card';
+import { ChartCard } from '@/tracker/chart-card';
 import { getDateChartProps, toBarSeries } from '@/tracker/date-chart';
 import type { TrackerProps } from '@/tracker/tracker-definition';
 import { TrackerScreen } from '@/tracker/tracker-screen';
+import { useRangeQuery } from '@/tracker/use-range-query';
 import { Headline } from '@/ui/headline';
 import { Statistics } from '@/ui/statistics';
 
@@ -24,13 +24,13 @@ function toHours(totals: readonly DailyTotal[]): DailyTotal[] {
 
 export function SleepScreen(props: TrackerProps): ReactElement {
   const { profileId, today, formatter } = props.context;
-  const range = useRangeSelection([7, 30, 90], 7);
-  const query = useDatabaseQuery(
-    async (db) => {
-      const dates = getTrailingDateRange(today, range.value);
+  const { query, range } = useRangeQuery(
+    async (db, rangeDays) => {
+      const dates = getTrailingDateRange(today, rangeDays);
       return { dates, summary: await loadSleepSummary(db, profileId, dates) };
     },
-    [profileId, today, range.value],
+    [profileId, today],
+    { choices: [7, 30, 90], initialDays: 7 },
   );
 
   function formatMeanDuration(totals: readonly DailyTotal[]): string | undefined {

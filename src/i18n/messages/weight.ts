@@ -9,6 +9,5 @@ export const weightMessages = {
   trend: 'Trend',
   sinceLast: 'Since the last reading',
   overRange: 'Over this range',
-  chartSummary: (readingCount: number, first: string, last: string): string =>
-    `Weight chart of ${readingCount} readings, from ${first} to ${last}.`,
+  chartSummary: (first: string, last: string): string => `Weight chart from ${first} to ${last}.`,
 };

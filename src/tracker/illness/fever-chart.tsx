@@ -10,10 +10,11 @@ import { joinDetails } from '@/i18n/date-formatter';
 import { describeDose, getMedicationName } from '@/i18n/describe-dose';
 import { temperatureMessages } from '@/i18n/messages/temperature';
 import { unitMessages } from '@/i18n/messages/units';
-import { useDatabaseQuery, type QueryState } from '@/state/use-database-query';
+import type { QueryState } from '@/state/use-database-query';
 
-import { ChartCard, useRangeSelection, type RangeSelection } from '../chart-card';
+import { ChartCard } from '../chart-card';
 import type { ProfileContext } from '../profile-context';
+import { useRangeQuery, type RangeSelection } from '../use-range-query';
 import { createLogTemperatureAction } from './illness-actions';
 
 interface FeverChartData extends Pick<IllnessEntries, 'temperatures' | 'doses'> {
@@ -25,19 +26,18 @@ export function useFeverChartQuery({ profileId, now }: ProfileContext): {
   range: RangeSelection;
   query: QueryState<FeverChartData & { latestReadings: TemperatureEntry[] }>;
 } {
-  const range = useRangeSelection([1, 7, 30], 1);
-  const query = useDatabaseQuery(
-    async (db) => {
-      const timeRange = { startAt: now - range.value * DAY_MS, endAt: now + FUTURE_TOLERANCE_MS + MINUTE_MS };
+  return useRangeQuery(
+    async (db, rangeDays) => {
+      const timeRange = { startAt: now - rangeDays * DAY_MS, endAt: now + FUTURE_TOLERANCE_MS + MINUTE_MS };
       const [{ temperatures, doses }, latestReadings] = await Promise.all([
         listIllnessEntries(db, profileId, timeRange),
         temperatureRepository.listLatest(db, profileId, 2),
       ]);
       return { temperatures, doses, timeRange, latestReadings };
     },
-    [profileId, now, range.value],
+    [profileId, now],
+    { choices: [1, 7, 30], initialDays: 1 },
   );
-  return { query, range };
 }
 
 /** Temperatures over time, with the fever threshold and a marker for each dose. */

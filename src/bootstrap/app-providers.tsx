@@ -18,6 +18,7 @@ interface Startup {
   /** Undefined while the database opens. */
   result: StartupResult | undefined;
   appWindow: AppWindow;
+  routeNames: string[];
   retryStartup(): void;
 }
 

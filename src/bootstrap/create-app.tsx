@@ -23,6 +23,10 @@ export function createApp(
   routeContext: ComponentProps<typeof ExpoRoot>['context'],
 ): ComponentType {
   const firstStartup = startApp(dependencies);
+  const routeNames = routeContext
+    .keys()
+    .map((path) => path.replace(/^\.\/|\.tsx$/g, ''))
+    .filter((name) => name !== '_layout');
 
   return function App(): ReactElement {
     const [result, setResult] = useState<StartupResult>();
@@ -35,7 +39,7 @@ export function createApp(
     }
 
     return (
-      <StartupContext value={{ result, retryStartup, appWindow: dependencies.appWindow }}>
+      <StartupContext value={{ result, retryStartup, routeNames, appWindow: dependencies.appWindow }}>
         <Router context={routeContext} />
       </StartupContext>
     );

@@ -1,1 +1,0 @@
-export { AppStack as default } from '@/bootstrap/layouts';

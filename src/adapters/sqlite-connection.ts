@@ -9,31 +9,31 @@ const MAX_IDLE_STATEMENTS = 100;
 /** Opens expo-sqlite's asynchronous API, the one that works on every platform without special headers. */
 export async function openSqliteConnection(databaseName: string): Promise<DatabaseConnection> {
   const database = await openDatabaseAsync(databaseName);
-  // A statement is removed while it runs, so concurrent reads with the same SQL never share a cursor.
-  const idleStatements = new Map<string, SQLiteStatement>();
+  // Least recently used first. A statement is removed while it runs, so concurrent reads never share a cursor.
+  const idleStatements: { sql: string; statement: SQLiteStatement }[] = [];
 
   return {
     async executeStatement(sql, parameters) {
-      const idleStatement = idleStatements.get(sql);
-      idleStatements.delete(sql);
-      const statement = idleStatement ?? (await database.prepareAsync(sql));
-      let isReusable = false;
+      const idleIndex = idleStatements.findLastIndex((idle) => idle.sql === sql);
+      const [idle] = idleIndex < 0 ? [] : idleStatements.splice(idleIndex, 1);
+      const statement = idle?.statement ?? (await database.prepareAsync(sql));
+      let expiredStatement: SQLiteStatement | undefined = statement;
       try {
         const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>([...parameters]);
         const rows = await result.getAllAsync();
         // SQLite evaluates some pragmas while preparing them, so only other statements can be reused.
-        isReusable =
-          !sql.startsWith('PRAGMA') && !idleStatements.has(sql) && idleStatements.size < MAX_IDLE_STATEMENTS;
+        if (!/^pragma/i.test(sql)) {
+          const idleCount = idleStatements.push({ sql, statement });
+          expiredStatement = idleCount > MAX_IDLE_STATEMENTS ? idleStatements.shift()?.statement : undefined;
+        }
         return rows;
       } finally {
-        if (isReusable) idleStatements.set(sql, statement);
-        else await statement.finalizeAsync();
+        await expiredStatement?.finalizeAsync();
       }
     },
 
     async close() {
-      await Promise.all([...idleStatements.values()].map((statement) => statement.finalizeAsync()));
-      idleStatements.clear();
+      await Promise.all(idleStatements.splice(0).map(({ statement }) => statement.finalizeAsync()));
       await database.closeAsync();
     },
   };

@@ -2,7 +2,7 @@ import { and, gt, gte } from 'drizzle-orm';
 
 import { EPISODE_GAP_MS } from '@/domain/illness-episode';
 import { needsAttention, type MedicationStatus } from '@/domain/medication-status';
-import { getMinimumFeverC, type FeverRule, type TemperatureEntry } from '@/domain/temperature';
+import { getMinimumFeverC, isFever, type FeverRule, type TemperatureEntry } from '@/domain/temperature';
 
 import type { QueryRunner } from './database';
 import { listActiveMedicationStatuses, type DoseQueryContext } from './dose-queries';
@@ -28,11 +28,15 @@ export async function loadProfileOverview(
     gt(temperatureEntries.takenAt, now - EPISODE_GAP_MS),
     gte(temperatureEntries.valueC, getMinimumFeverC(settings)),
   );
-  const [readings, recentFevers, statuses] = await Promise.all([
+  const [readings, statuses] = await Promise.all([
     temperatureRepository.listLatest(db, profileId, 2),
-    temperatureRepository.listLatest(db, profileId, 1, isRecentFever),
     listActiveMedicationStatuses(db, context),
   ]);
-  const hasRecentFever = recentFevers.length > 0;
+  const recentReadings = readings.filter(({ takenAt }) => takenAt > now - EPISODE_GAP_MS);
+  // Earlier readings matter only if the latest two are both recent and neither is a fever.
+  const hasRecentFever =
+    recentReadings.some(({ valueC }) => isFever(valueC, settings)) ||
+    (recentReadings.length === 2 &&
+      (await temperatureRepository.listLatest(db, profileId, 1, isRecentFever)).length > 0);
   return { readings, hasRecentFever, statuses, isWatched: hasRecentFever || statuses.some(needsAttention) };
 }

@@ -23,6 +23,7 @@ export function useRangeQuery<T>(
   const { selectedDays } = range;
   return {
     range,
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `dependencies` is checked at each call site.
     query: useDatabaseQuery((db) => query(db, selectedDays.get()), dependencies, { trigger: selectedDays }),
   };
 }

@@ -1,6 +1,6 @@
 import { usePreventRemove } from 'expo-router';
-import { FormikProvider, useFormik, type FormikErrors, type FormikHelpers } from 'formik';
-import { createContext, use, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useFormik, type FormikErrors, type FormikHelpers } from 'formik';
+import { createContext, use, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 
 import { commonMessages } from '@/i18n/messages/common';
 import { formMessages } from '@/i18n/messages/form';
@@ -14,6 +14,7 @@ import type { ScreenProps } from '../screen-frame';
 import { Caption } from '../text';
 import type { FormErrors, FormResult } from './field-result';
 import { FocusTargetsContext, type FocusTarget } from './input-focus';
+import { FormStateContext, type FormState } from './use-form-field';
 
 /** Keeps a form open after a submission, with errors to show or values to change. */
 export interface Rejection<Values> {
@@ -102,6 +103,23 @@ export function FormScreen<Values extends object, Output>(
     onSubmit: submitValues,
   });
 
+  const { values: currentValues, errors, setFieldValue, setFieldError, submitForm } = formik;
+  const formState = useMemo(
+    (): FormState<object> => ({
+      values: currentValues,
+      // Formik types errors as strings, but stores any value.
+      errors: errors as unknown as FormErrors,
+      updateValues(changes) {
+        for (const [name, value] of Object.entries(changes)) {
+          void setFieldValue(name, value);
+          setFieldError(name, undefined);
+        }
+      },
+      submitForm: () => void submitForm(),
+    }),
+    [currentValues, errors, setFieldValue, setFieldError, submitForm],
+  );
+
   usePreventRemove(formik.dirty && !exit, ({ repeat }) => {
     void requestConfirmation({
       title: formMessages.discardTitle,
@@ -126,17 +144,17 @@ export function FormScreen<Values extends object, Output>(
       <Button
         variant={isDestructive ? 'danger' : 'primary'}
         label={submitLabel ?? (owner ? commonMessages.saveFor(owner.name) : commonMessages.save)}
-        onPress={() => void formik.submitForm()}
+        onPress={formState.submitForm}
       />
     </>
   );
   return (
     <Screen title={title} owner={owner} hasBackButton={hasBackButton} footer={footer}>
-      <FormikProvider value={formik}>
+      <FormStateContext value={formState}>
         <CloseFormContext value={(navigate = onClose) => setExit({ navigate })}>
           <FocusTargetsContext value={focusTargets}>{children}</FocusTargetsContext>
         </CloseFormContext>
-      </FormikProvider>
+      </FormStateContext>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
-import { useFormikContext } from 'formik';
+import { createContext } from 'react';
 
+import { useRequiredContext } from '../use-required-context';
 import type { FieldError, FieldFix, FormErrors } from './field-result';
 
 interface FormField<T> {
@@ -10,31 +11,23 @@ interface FormField<T> {
   applyFix(fix: FieldFix): void;
 }
 
-interface FormValues<Values> {
+export interface FormState<Values> {
   values: Values;
+  errors: FormErrors;
   /** Also clears the errors of the changed fields. */
   updateValues(changes: Partial<Values>): void;
   submitForm(): void;
 }
 
-export function useFormValues<Values extends object>(): FormValues<Values> {
-  const formik = useFormikContext<Values>();
-  return {
-    values: formik.values,
-    updateValues(changes) {
-      for (const [name, value] of Object.entries(changes)) {
-        void formik.setFieldValue(name, value);
-        formik.setFieldError(name, undefined);
-      }
-    },
-    submitForm: () => void formik.submitForm(),
-  };
+/** Unlike Formik's own context, this does not change with each phase of a submission. */
+export const FormStateContext = createContext<FormState<object> | undefined>(undefined);
+
+export function useFormValues<Values extends object>(): FormState<Values> {
+  return useRequiredContext(FormStateContext) as FormState<Values>;
 }
 
 export function useFormField<T>(name: string): FormField<T> {
-  const { values, updateValues, submitForm } = useFormValues<Record<string, unknown>>();
-  // Formik types errors as strings, but stores any value.
-  const errors = useFormikContext().errors as FormErrors;
+  const { values, errors, updateValues, submitForm } = useFormValues<Record<string, unknown>>();
   return {
     value: values[name] as T,
     error: errors[name],

@@ -109,6 +109,7 @@ test('a backup brings back an entry that was deleted by mistake', async ({ app, 
   await app.selectChip('No passphrase');
   const backup = await downloadBackup(app);
   await app.tapControl('Temperature');
+  await app.expectScreen('Temperature');
   await app.tapControl(/38\.5 °C/);
   await app.tapControl('Delete');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();

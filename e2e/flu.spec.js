@@ -89,9 +89,10 @@ test('five days of flu in two children take under 200 taps, and the report has t
   const printedHtml = page.evaluate(
     () =>
       new Promise((resolve) =>
-        new MutationObserver(() => resolve(document.querySelector('iframe').srcdoc)).observe(document.body, {
-          childList: true,
-        }),
+        new MutationObserver((_, observer) => {
+          observer.disconnect();
+          resolve(document.querySelector('iframe').srcdoc);
+        }).observe(document.body, { childList: true }),
       ),
   );
   await app.tapControl('Print or save PDF');

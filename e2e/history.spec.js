@@ -6,6 +6,7 @@ test('the timeline mixes four trackers, and scrolls to its oldest entry with few
   page,
 }) => {
   await restoreSampleHousehold(app, {
+    entryCount: 1000,
     editRows({ temperatureEntries, profiles }) {
       const reading = temperatureEntries.find(({ profileId }) => profileId === profiles[0].id);
       Object.assign(reading, { takenAt: Date.parse('2020-01-01T12:00Z'), note: 'Oldest entry' });

@@ -1,7 +1,10 @@
 /** The handle through which long work reports progress and learns of cancellation. */
 export interface Job {
-  /** Reports `fraction`, from 0 to 1, and yields to the event loop at intervals. Rejects with `JobCancelledError`. */
-  reportProgress(fraction: number): Promise<void>;
+  /**
+   * Reports `fraction`, from 0 to 1, and yields to the event loop at intervals. Rejects with `JobCancelledError`.
+   * With `isBeforeBlockingCall`, it resolves only once the progress is on screen.
+   */
+  reportProgress(fraction: number, options?: { isBeforeBlockingCall: boolean }): Promise<void>;
 }
 
 export class JobCancelledError extends Error {
@@ -10,7 +13,10 @@ export class JobCancelledError extends Error {
 
 /** Returns a job whose progress from 0 to 1 covers `[start, end]` of `job`. */
 export function createSubJob(job: Job, start: number, end: number): Job {
-  return { reportProgress: (fraction) => job.reportProgress(start + fraction * (end - start)) };
+  return {
+    reportProgress: (fraction, ...options) =>
+      job.reportProgress(start + fraction * (end - start), ...options),
+  };
 }
 
 /** Returns a function that hands out `stepCount` consecutive, equal parts of `job`, one per call. */

@@ -14,7 +14,6 @@ export function createByteStream(chunks: readonly Uint8Array[], job: Job): Reada
   return new ReadableStream<Uint8Array>(
     {
       async pull(controller) {
-        // The first chunk holds age's header, which is read before the key derivation reports its progress.
         if (index > 0) await job.reportProgress(index / chunks.length);
         const chunk = chunks[index++];
         if (chunk) controller.enqueue(chunk);

@@ -205,7 +205,7 @@ describe('with a sample household', () => {
   test('every screen renders', async () => {
     const staticRoutes = globSync('**/*.tsx', { cwd: 'src/app' })
       .filter((filePath) => !/[[_+]/.test(filePath))
-      .map((filePath) => `/${filePath.replaceAll('\\', '/').replaceAll(/\(main\)\/|(index)?\.tsx$/g, '')}`)
+      .map((filePath) => `/${filePath.replaceAll('\\', '/').replace(/(index)?\.tsx$/, '')}`)
       .filter((route) => route !== '/');
     const trackerRoutes = registry.trackers.flatMap(({ id }) => [`/${id}`, `/${id}/new`]);
     for (const route of [...staticRoutes, ...trackerRoutes]) {

@@ -1,13 +1,5 @@
+import { memoizeFunction } from './memoize';
 import { DAY_MS, type Instant } from './time';
-
-function memoize<Key, Value>(calculateValue: (key: Key) => Value): (key: Key) => Value {
-  const values = new Map<Key, Value>();
-  return (key) => {
-    const value = values.get(key) ?? calculateValue(key);
-    values.set(key, value);
-    return value;
-  };
-}
 
 /**
  * `@internationalized/date` is not used here. It answers from `Date` for the zone in which the app started,
@@ -29,7 +21,7 @@ function createOffsetReader(timeZone: string): (instant: Instant) => number {
     // Some engines write midnight as hour 24.
     return Date.UTC(year, month - 1, day, hour % 24, ...rest) - Math.floor(instant / 1000) * 1000;
   };
-  const readDayOffset = memoize((epochDay: number) => readOffset(epochDay * DAY_MS));
+  const readDayOffset = memoizeFunction((epochDay: number) => readOffset(epochDay * DAY_MS));
   return (instant) => {
     const epochDay = Math.floor(instant / DAY_MS);
     const offset = readDayOffset(epochDay);
@@ -37,7 +29,7 @@ function createOffsetReader(timeZone: string): (instant: Instant) => number {
   };
 }
 
-const getOffsetReader = memoize(createOffsetReader);
+const getOffsetReader = memoizeFunction(createOffsetReader);
 
 /** Returns local time minus UTC. `Intl` is slow, so a UTC day without a clock change is read only once. */
 export function getUtcOffsetMs(instant: Instant, timeZone: string): number {

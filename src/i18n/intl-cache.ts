@@ -1,12 +1,17 @@
-// Constructing an Intl formatter costs far more than using one, so each is constructed once.
-const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
-const numberFormats = new Map<string, Intl.NumberFormat>();
+import { memoizeFunction } from '@/domain/memoize';
 
-function getOrCreate<T>(cache: Map<string, T>, key: string, create: () => T): T {
-  const value = cache.get(key) ?? create();
-  cache.set(key, value);
-  return value;
+/** Constructing an Intl formatter costs far more than using one, so each is constructed once. */
+function cacheFormats<Options, Format>(
+  Constructor: new (languageTag: string, options: Options) => Format,
+): (languageTag: string, options: Options) => Format {
+  const getFormat = memoizeFunction(
+    (key: string) => new Constructor(...(JSON.parse(key) as [string, Options])),
+  );
+  return (...parameters) => getFormat(JSON.stringify(parameters));
 }
+
+const getDateTimeFormat = cacheFormats(Intl.DateTimeFormat);
+const getNumberFormat = cacheFormats(Intl.NumberFormat);
 
 /** Formats ISO 8601 wall-clock text. The formatter runs in UTC, so no time zone can shift the value. */
 export function formatWallClock(
@@ -14,14 +19,9 @@ export function formatWallClock(
   languageTag: string,
   options: Intl.DateTimeFormatOptions,
 ): string {
-  const create = (): Intl.DateTimeFormat =>
-    new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' });
-  return getOrCreate(dateTimeFormats, languageTag + JSON.stringify(options), create).format(
-    Date.parse(isoText),
-  );
+  return getDateTimeFormat(languageTag, { ...options, timeZone: 'UTC' }).format(Date.parse(isoText));
 }
 
 export function formatDecimal(value: number, languageTag: string, options: Intl.NumberFormatOptions): string {
-  const create = (): Intl.NumberFormat => new Intl.NumberFormat(languageTag, options);
-  return getOrCreate(numberFormats, languageTag + JSON.stringify(options), create).format(value);
+  return getNumberFormat(languageTag, options).format(value);
 }

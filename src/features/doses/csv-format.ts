@@ -13,7 +13,7 @@ import { formMessages } from '@/i18n/messages/form';
 import { createInstantColumns, NOTE_COLUMN, UNIT_COLUMN } from '@/serialization/csv/common-columns';
 import { defineUnit, type CsvColumn } from '@/serialization/csv/csv-column';
 import type { CsvFormat } from '@/serialization/csv/csv-format';
-import { memoizeFunction } from '@/serialization/csv/memoize';
+import { memoizeFunction } from '@/domain/memoize';
 import { readNumber, requireInRange } from '@/serialization/csv/number-cells';
 import { listChoices } from '@/serialization/csv/question-log';
 import {

@@ -2,7 +2,7 @@ import { findMaximumBy } from '@/domain/math';
 
 import { PERSON_COLUMN, PERSON_ID_COLUMN } from './common-columns';
 import type { CsvColumn, ColumnLayout, CsvUnit } from './csv-column';
-import { memoizeFunction } from './memoize';
+import { memoizeFunction } from '@/domain/memoize';
 
 /** The index, in the file, of each column that an import reads. */
 export type ColumnMapping = ReadonlyMap<CsvColumn, number>;

@@ -5,7 +5,7 @@ import { csvQuestions, csvRowMessages } from '@/i18n/messages/csv-rows';
 import { processInBatches } from './batches';
 import { PERSON_COLUMN, PERSON_ID_COLUMN } from './common-columns';
 import type { CsvRow } from './csv-rows';
-import { memoizeFunction } from './memoize';
+import { memoizeFunction } from '@/domain/memoize';
 import type { RowReader } from './row-reader';
 import { unescapeSpreadsheetText } from './spreadsheet-text';
 

@@ -11,7 +11,7 @@ import type { CsvColumn } from './csv-column';
 import type { CsvRow } from './csv-rows';
 import type { CsvTable } from './csv-table';
 import { listDateCandidates } from './date-time-parser';
-import { memoizeFunction } from './memoize';
+import { memoizeFunction } from '@/domain/memoize';
 import type { Question, QuestionLog } from './question-log';
 import { unescapeSpreadsheetText } from './spreadsheet-text';
 

@@ -79,7 +79,7 @@ function listNightRanges(sessions: readonly SleepSession[]): TimeRange[] {
 /**
  * Suggests the most recent night at the median bedtime and wake time of `recentSessions`. Shortly before the
  * usual wake time, the night is taken to end at `now`. If it is already logged or has not begun, suggests the
- * past hour.
+ * past hour, or the part of it since the last session.
  */
 export function suggestSleepRange(
   recentSessions: readonly SleepSession[],
@@ -110,7 +110,9 @@ export function suggestSleepRange(
     endAt: Math.min(now, toInstant({ date: endDate, time: wakeTime }, timeZone)),
   };
   const isLogged = recentSessions.some(({ nightDate }) => nightDate === endDate);
-  return isLogged || validateSleepRange(range) ? { startAt: now - HOUR_MS, endAt: now } : range;
+  if (!isLogged && !validateSleepRange(range)) return range;
+  const earlierEnds = recentSessions.map(({ endAt }) => endAt).filter((endAt) => endAt < now);
+  return { startAt: Math.max(now - HOUR_MS, ...earlierEnds), endAt: now };
 }
 
 const MAX_INFERRED_DURATION_MINUTES = 18 * 60;

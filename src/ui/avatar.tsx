@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { AccentColor } from './palette';
 import { Text } from './text';
-import { useFillColors } from './theme';
+import { useFillColor } from './theme';
 
 /** Whose data a screen shows. */
 export interface Owner {
@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
 export function Avatar({ owner }: { owner: Owner }): ReactElement {
   const [initial = ''] = owner.name;
   return (
-    <View aria-hidden style={[styles.avatar, useFillColors()[owner.color]]}>
+    <View aria-hidden style={[styles.avatar, useFillColor(owner.color)]}>
       <Text variant="heading" color="inverse" allowFontScaling={false} style={styles.initial}>
         {initial.toUpperCase()}
       </Text>

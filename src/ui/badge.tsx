@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Tone } from './palette';
 import { Text } from './text';
-import { useFillColors } from './theme';
+import { useFillColor } from './theme';
 
 export interface BadgeProps {
   label: string;
@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
 
 export function Badge({ label, tone }: BadgeProps): ReactElement {
   return (
-    <Text variant="label" color="inverse" style={[styles.badge, useFillColors()[tone ?? 'muted']]}>
+    <Text variant="label" color="inverse" style={[styles.badge, useFillColor(tone ?? 'muted')]}>
       {label}
     </Text>
   );

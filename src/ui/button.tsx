@@ -3,7 +3,7 @@ import { use, type ReactElement } from 'react';
 import { Icon, type IconGlyph } from './icon';
 import type { Colors } from './palette';
 import { Text } from './text';
-import { AccentContext, createStyles, useFillColors } from './theme';
+import { AccentContext, createStyles, useFillColor } from './theme';
 import { RADIUS, SPACE } from './tokens';
 import { Touchable } from './touchable';
 
@@ -54,7 +54,7 @@ export function Button({
   onPress,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
-  const accentFill = useFillColors()[use(AccentContext)];
+  const accentFill = useFillColor(use(AccentContext));
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable

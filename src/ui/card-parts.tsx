@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon, type IconGlyph } from './icon';
 import type { AccentColor, Tone } from './palette';
 import { Text } from './text';
-import { createStyles, useFillColors } from './theme';
+import { createStyles, useFillColor } from './theme';
 import { RADIUS, SPACE } from './tokens';
 
 const useStyles = createStyles((colors) => ({
@@ -39,7 +39,7 @@ export function CardHeader({
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <View style={[styles.tab, useFillColors()[accent]]}>
+      <View style={[styles.tab, useFillColor(accent)]}>
         <Icon glyph={icon} color="inverse" />
       </View>
       <Text variant="label">{title}</Text>
@@ -61,8 +61,6 @@ interface CardSectionProps {
 
 export function CardSection({ isRuled, tone, children }: CardSectionProps): ReactElement {
   const styles = useStyles();
-  const fills = useFillColors();
-  return (
-    <View style={[styles.section, tone && fills[`${tone}Tint`], isRuled && styles.ruled]}>{children}</View>
-  );
+  const fill = useFillColor(tone && `${tone}Tint`);
+  return <View style={[styles.section, fill, isRuled && styles.ruled]}>{children}</View>;
 }

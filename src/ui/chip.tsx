@@ -6,7 +6,7 @@ import { Icon } from './icon';
 import { Row } from './layout';
 import type { AccentColor } from './palette';
 import { Text } from './text';
-import { AccentContext, createStyles, useFillColors } from './theme';
+import { AccentContext, createStyles, useFillColor } from './theme';
 import { RADIUS, SPACE } from './tokens';
 import { Touchable } from './touchable';
 
@@ -45,7 +45,7 @@ export function Chip({
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const screenAccent = use(AccentContext);
-  const fill = useFillColors()[accent ?? screenAccent];
+  const fill = useFillColor(accent ?? screenAccent);
   return (
     <Touchable
       role={role}

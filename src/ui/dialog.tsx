@@ -6,7 +6,7 @@ import { Icon, TONE_ICONS } from './icon';
 import { Row } from './layout';
 import type { Tone } from './palette';
 import { Text } from './text';
-import { AccentContext, createStyles, useFillColors } from './theme';
+import { AccentContext, createStyles, useFillColor } from './theme';
 import { RADIUS, SPACE } from './tokens';
 
 interface DialogProps {
@@ -43,7 +43,7 @@ const useStyles = createStyles((colors) => ({
 /** A modal dialog, shown for as long as it is mounted. */
 export function Dialog({ title, tone, onDismiss, children }: DialogProps): ReactElement {
   const styles = useStyles();
-  const fills = useFillColors();
+  const fill = useFillColor(tone);
   const insets = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onDismiss}>
@@ -52,7 +52,7 @@ export function Dialog({ title, tone, onDismiss, children }: DialogProps): React
           keyboardShouldPersistTaps="handled"
           style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}
         >
-          <Row style={[styles.title, tone ? fills[tone] : styles.plainTitle]}>
+          <Row style={[styles.title, tone ? fill : styles.plainTitle]}>
             {tone && <Icon glyph={TONE_ICONS[tone]} color="inverse" size={24} />}
             <Text variant="value" color={tone && 'inverse'} headingLevel={2}>
               {title}

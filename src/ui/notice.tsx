@@ -6,7 +6,7 @@ import { Icon, TONE_ICONS, type IconGlyph } from './icon';
 import { Column } from './layout';
 import type { Tone } from './palette';
 import { Text } from './text';
-import { useFillColors } from './theme';
+import { useFillColor } from './theme';
 import { RADIUS, SPACE } from './tokens';
 import { useAnnouncement } from './use-announcement';
 
@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
 export function Notice({ message, tone, icon, isAlert, children }: NoticeProps): ReactElement {
   useAnnouncement(isAlert ? message : undefined);
   return (
-    <View style={[styles.notice, useFillColors()[tone ? (`${tone}Tint` as const) : 'pressed']]}>
+    <View style={[styles.notice, useFillColor(tone ? (`${tone}Tint` as const) : 'pressed')]}>
       <Icon glyph={icon ?? (tone ? TONE_ICONS[tone] : Info)} color={tone} />
       <Column gap="sm" basis={0}>
         <Text role={isAlert ? 'alert' : undefined} variant={tone ? 'strong' : 'body'} color={tone}>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import type { AccentColor } from './palette';
-import { createStyles, useColors, useFillColors } from './theme';
+import { createStyles, useColors, useFillColor } from './theme';
 
 export interface ProgressProps {
   label: string;
@@ -33,7 +33,7 @@ export function ProgressBar({ label, fraction, color }: ProgressProps): ReactEle
   const percent = toPercent(fraction);
   return (
     <View role="progressbar" aria-label={label} aria-valuenow={percent} style={useStyles().track}>
-      <View style={[useFillColors()[color], { width: `${percent}%` }]} />
+      <View style={[useFillColor(color), { width: `${percent}%` }]} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { Colors } from './palette';
-import { mapRecord, useTextColors } from './theme';
+import { mapRecord, useTextColor } from './theme';
 import { getFontStyle, MAX_FONT_SIZE, TYPE_SCALE, type TextVariant } from './tokens';
 
 interface TextProps extends NativeTextProps {
@@ -28,7 +28,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const textColors = useTextColors();
+  const textColor = useTextColor(color);
   return (
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
@@ -36,7 +36,7 @@ export function Text({
       style={[
         styles.base,
         fontStyles[variant],
-        textColors[color],
+        textColor,
         variant === 'label' && styles.label,
         isCentered && styles.centered,
         style,

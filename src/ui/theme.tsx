@@ -1,6 +1,8 @@
 import { createContext, use } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 
+import { memoizeFunction } from '@/domain/memoize';
+
 import { PALETTES, type AccentColor, type Colors, type ColorScheme } from './palette';
 
 export const ColorSchemeContext = createContext<ColorScheme>('light');
@@ -37,7 +39,18 @@ export function mapRecord<Key extends string, Value, Result>(
   return Object.fromEntries(entries) as Record<Key, Result>;
 }
 
-export const useTextColors = createStyles((colors) => mapRecord(colors, (color) => ({ color })));
-export const useFillColors = createStyles((colors) =>
-  mapRecord(colors, (color) => ({ backgroundColor: color, borderColor: color })),
-);
+/** Returns a hook for the style of one named colour, which is created on first use. */
+function createColorStyle(
+  defineStyle: (color: string) => TextStyle,
+): (name: keyof Colors | undefined) => TextStyle | undefined {
+  const getters = mapRecord(PALETTES, (colors) =>
+    memoizeFunction((name: keyof Colors) => StyleSheet.create({ style: defineStyle(colors[name]) }).style),
+  );
+  return function useColorStyle(name) {
+    const getStyle = getters[useThemeScheme()];
+    return name && getStyle(name);
+  };
+}
+
+export const useTextColor = createColorStyle((color) => ({ color }));
+export const useFillColor = createColorStyle((color) => ({ backgroundColor: color, borderColor: color }));

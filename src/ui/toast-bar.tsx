@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native';
 import { commonMessages } from '@/i18n/messages/common';
 
 import { Button, IconButton } from './button';
-import { ToastContext, useFeedback } from './feedback';
+import { ToastContext, useFeedback, type Toast } from './feedback';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { useFillColors } from './theme';
+import { useFillColor } from './theme';
 import { RADIUS, SPACE } from './tokens';
 import { useAnnouncement } from './use-announcement';
 
@@ -17,18 +17,14 @@ const styles = StyleSheet.create({
   toast: { paddingLeft: SPACE.md, paddingVertical: SPACE.xs, borderRadius: RADIUS },
 });
 
-/** Shows the current toast in the footer of the focused screen, where it covers nothing. */
-export function ToastBar(): ReactElement | null {
-  const currentToast = use(ToastContext);
-  const toast = useIsFocused() ? currentToast : undefined;
+function FocusedToast({ message, isError, action }: Toast): ReactElement | null {
+  const isFocused = useIsFocused();
   const { showToast } = useFeedback();
-  const fills = useFillColors();
-  useAnnouncement(toast?.message);
-  if (!toast) return null;
-
-  const { message, isError, action } = toast;
+  const fill = useFillColor(isError ? 'dangerTint' : 'pressed');
+  useAnnouncement(isFocused ? message : undefined);
+  if (!isFocused) return null;
   return (
-    <Row gap="xs" style={[styles.toast, fills[isError ? 'dangerTint' : 'pressed']]}>
+    <Row gap="xs" style={[styles.toast, fill]}>
       <Row isWrapping basis={0}>
         <Column basis={140}>
           <Text role="alert" color={isError ? 'danger' : 'ink'} numberOfLines={3}>
@@ -48,4 +44,10 @@ export function ToastBar(): ReactElement | null {
       <IconButton icon={X} label={commonMessages.close} onPress={() => showToast(undefined)} />
     </Row>
   );
+}
+
+/** Shows the current toast in the footer of the focused screen, where it covers nothing. */
+export function ToastBar(): ReactElement | undefined {
+  const toast = use(ToastContext);
+  return toast && <FocusedToast {...toast} />;
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Row } from '../layout';
 import type { AccentColor } from '../palette';
 import { Caption } from '../text';
-import { createStyles, useFillColors } from '../theme';
+import { createStyles, useFillColor } from '../theme';
 import { SPACE } from '../tokens';
 import type { SeriesModel } from './chart-model';
 
@@ -24,7 +24,7 @@ export function ChartLegend({
   accent: AccentColor;
 }): ReactElement {
   const styles = useStyles();
-  const fill = useFillColors()[accent];
+  const fill = useFillColor(accent);
   return (
     <Row isWrapping gap="lg" style={styles.legend}>
       {series.map(({ shape, label }) => (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '@/i18n/date-formatter';
 
 import { Caption } from '../text';
-import { createStyles, useFillColors } from '../theme';
+import { createStyles, useFillColor } from '../theme';
 import { SPACE } from '../tokens';
 import type { ChartProps } from './chart-props';
 import { placeReferenceLabel, type placeXLabels } from './label-placement';
@@ -28,7 +28,7 @@ interface PlotLabelsProps extends Pick<ChartProps, 'referenceLine'> {
 /** All of the plot's text. Unlike Skia's, native text has every script and follows the user's text size. */
 export function PlotLabels({ layout, xLabels, referenceLine }: PlotLabelsProps): ReactElement {
   const styles = useStyles();
-  const fills = useFillColors();
+  const fill = useFillColor(referenceLine && `${referenceLine.tone}Tint`);
   const { left, right } = layout.bounds;
   const textHeight = PLOT_METRICS.textHeight * layout.textScale;
   return (
@@ -66,11 +66,7 @@ export function PlotLabels({ layout, xLabels, referenceLine }: PlotLabelsProps):
       {referenceLine && (
         <View style={[styles.box, placeReferenceLabel(referenceLine, layout)]}>
           <View style={styles.boxContent}>
-            <Caption
-              color={referenceLine.tone}
-              numberOfLines={1}
-              style={[styles.referenceLabel, fills[`${referenceLine.tone}Tint`]]}
-            >
+            <Caption color={referenceLine.tone} numberOfLines={1} style={[styles.referenceLabel, fill]}>
               {referenceLine.label}
             </Caption>
           </View>

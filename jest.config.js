@@ -22,6 +22,7 @@ const nativeOptions = {
 };
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     { displayName: 'domain', roots: ['<rootDir>/src/domain'], testMatch: ['**/*.test.js'] },

@@ -12,6 +12,8 @@ test('the timeline mixes four trackers, and scrolls to its oldest entry with few
       Object.assign(reading, { takenAt: Date.parse('2020-01-01T12:00Z'), note: 'Oldest entry' });
     },
   });
+  // FlashList sizes its window by the scroll velocity, which a frozen `Date` makes boundless.
+  await page.clock.setSystemTime(await page.evaluate(() => Date.now()));
   await app.tapControl('Timeline');
   await app.getControl('Jump to date').hover();
   const rows = app.getControl(/\d\d:\d\d/);

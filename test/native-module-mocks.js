@@ -3,6 +3,10 @@ require('@shopify/flash-list/jestSetup');
 require('@shopify/react-native-skia/jestSetup');
 require('react-native-gesture-handler/jestSetup');
 
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 jest.mock('react-native-localize', () => ({
   ...require('react-native-localize/mock'),
   getLocales: () => [{ languageTag: 'en-GB' }],

@@ -1,1 +1,1 @@
-export { RootLayout as default, ErrorBoundary } from '@/bootstrap/layouts';
+export { RootLayout as default } from '@/bootstrap/root-layout';

@@ -1,20 +1,26 @@
 import { StatusBar } from 'expo-status-bar';
+import { observer } from 'mobx-react-lite';
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
-import type { ThemePreference } from '@/domain/settings';
 import type { AppWindow } from '@/ports/app-window';
+import type { AppStore } from '@/state/app-store';
 import { PALETTES } from '@/ui/palette';
 import { ColorSchemeContext } from '@/ui/theme';
 
 interface AppThemeProps {
   appWindow: AppWindow;
-  /** Unset if the settings could not be read. */
-  preference?: ThemePreference;
+  /** Undefined if the database could not be opened. */
+  store: AppStore | undefined;
   children: ReactNode;
 }
 
-export function AppTheme({ appWindow, preference, children }: AppThemeProps): ReactElement {
+export const AppTheme = observer(function AppTheme({
+  appWindow,
+  store,
+  children,
+}: AppThemeProps): ReactElement {
+  const preference = store?.snapshot.settings.theme;
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'light' || preference === 'dark' ? preference : systemScheme;
   useLayoutEffect(() => {
@@ -27,4 +33,4 @@ export function AppTheme({ appWindow, preference, children }: AppThemeProps): Re
       {children}
     </ColorSchemeContext>
   );
-}
+});

@@ -1,18 +1,15 @@
 import { useEffect } from 'react';
 
-import type { Database } from '@/db/database';
 import { runPendingVacuum } from '@/db/erase';
+import { useAppStore } from '@/state/app-context';
 import { preloadLazyModules } from '@/ui/lazy-module';
 
 const BACKGROUND_DELAY_MS = 1500;
 
 /** Once the first screen is up, loads the code of all other screens and finishes an interrupted VACUUM. */
-export function useBackgroundTasks(
-  database: Database | undefined,
-  routeContext: { keys(): string[]; (key: string): unknown },
-): void {
+export function useBackgroundTasks(routeContext: { keys(): string[]; (key: string): unknown }): void {
+  const { database } = useAppStore();
   useEffect(() => {
-    if (!database) return undefined;
     const timer = setTimeout(() => {
       // Evaluating a route module registers its lazy screen.
       for (const key of routeContext.keys()) routeContext(key);

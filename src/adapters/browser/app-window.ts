@@ -1,6 +1,7 @@
 import type { AppWindow } from '@/ports/app-window';
 
 export const browserAppWindow: AppWindow = {
+  getPath: () => location.pathname,
   applyTheme(preference, backgroundColor) {
     document.documentElement.dataset.theme = preference;
     for (const element of document.querySelectorAll('meta[name="theme-color"]'))

@@ -1,11 +1,9 @@
 import { compareStructural } from 'mobx';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { homeMessages } from '@/i18n/messages/home';
-import { useAppSnapshot } from '@/state/app-context';
-import { useDatabaseQuery } from '@/state/use-database-query';
 import { IllnessFooter } from '@/tracker/illness/illness-footer';
-import { createProfileContext, type ProfileContext } from '@/tracker/profile-context';
+import type { ProfileContext } from '@/tracker/profile-context';
 import { QueryResult } from '@/tracker/query-result';
 import { RegistryContext, type LeadCard } from '@/tracker/registry';
 import { createLazyModule, useLazyModule } from '@/ui/lazy-module';
@@ -13,8 +11,9 @@ import { ScreenFrame } from '@/ui/screen-frame';
 import { useHasPainted } from '@/ui/use-has-painted';
 import { useRequiredContext } from '@/ui/use-required-context';
 
-import { createHomeQuery, type HomeData } from './home-data';
+import type { HomeData } from './home-data';
 import { HomeHeader } from './home-header';
+import { useHomeQuery } from './home-query';
 import { WatchStrip } from './watch-strip';
 
 const gridModule = createLazyModule(() => import('./tracker-grid'));
@@ -63,24 +62,10 @@ const HomeContent = memo(function HomeContent({
   );
 });
 
-/**
- * One query loads the whole screen, header included, so a profile switch never mixes two people's data.
- * At startup it loads only the lead card, and the other trackers follow once that has been painted.
- */
 export function HomeScreen(): ReactElement {
-  const snapshot = useAppSnapshot();
-  const { leadCard, registryModule } = useRequiredContext(RegistryContext);
-  const registry = registryModule.value;
-  const homeQuery = useMemo(
-    () =>
-      snapshot.activeProfile &&
-      createHomeQuery(createProfileContext(snapshot, snapshot.activeProfile), leadCard, registry),
-    [snapshot, leadCard, registry],
-  );
-  const query = useDatabaseQuery(async (db, runCached) => homeQuery?.(db, runCached), [homeQuery]);
-  useLazyModule(registryModule, useHasPainted(query.status === 'ready'));
+  const { leadCard } = useRequiredContext(RegistryContext);
   return (
-    <QueryResult query={query} isScreen>
+    <QueryResult query={useHomeQuery()} isScreen>
       {(data) => data && <HomeContent {...data} leadCard={leadCard} />}
     </QueryResult>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
 
 import { NewerDatabaseError } from '@/db/errors';
 import { commonMessages } from '@/i18n/messages/common';
@@ -17,6 +18,16 @@ export function StartupErrorScreen({ error, onRetry }: { error: unknown; onRetry
     <MessageScreen
       {...describeStartupError(error)}
       action={{ label: commonMessages.tryAgain, onPress: onRetry }}
+    />
+  );
+}
+
+export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+  return (
+    <MessageScreen
+      title={commonMessages.crashTitle}
+      message={commonMessages.crashMessage}
+      action={{ label: commonMessages.tryAgain, onPress: resetErrorBoundary }}
     />
   );
 }

@@ -1,5 +1,3 @@
-import { globSync } from 'node:fs';
-
 import NativeDatePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import NativeTimePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -13,7 +11,7 @@ import { registry } from '@/bootstrap/registry';
 import { HOUR_MS } from '@/domain/time';
 
 import { generateHousehold } from '../dev/sample-household';
-import { fillInputs, findControl, renderApp, tapControl } from './render-app';
+import { fillInputs, findControl, renderApp, routeContext, tapControl } from './render-app';
 import { TEST_LOCALE, TEST_NOW } from './sqlite';
 
 jest.useFakeTimers();
@@ -203,9 +201,10 @@ describe('with a sample household', () => {
   afterEach(() => expect(logProblem).not.toHaveBeenCalled());
 
   test('every screen renders', async () => {
-    const staticRoutes = globSync('**/*.tsx', { cwd: 'src/app' })
+    const staticRoutes = routeContext
+      .keys()
       .filter((filePath) => !/[[_+]/.test(filePath))
-      .map((filePath) => `/${filePath.replaceAll('\\', '/').replace(/(index)?\.tsx$/, '')}`)
+      .map((filePath) => filePath.replace(/^\.|(index)?\.tsx$/g, ''))
       .filter((route) => route !== '/');
     const trackerRoutes = registry.trackers.flatMap(({ id }) => [`/${id}`, `/${id}/new`]);
     for (const route of [...staticRoutes, ...trackerRoutes]) {

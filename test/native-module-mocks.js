@@ -7,6 +7,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `test://${path}`,
+}));
 jest.mock('react-native-localize', () => ({
   ...require('react-native-localize/mock'),
   getLocales: () => [{ languageTag: 'en-GB' }],

@@ -1,5 +1,6 @@
+import { globSync } from 'node:fs';
+
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { getMockContext } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { createPlatformDependencies } from '@/adapters/platform-dependencies';
@@ -8,8 +9,10 @@ import { createApp } from '@/bootstrap/create-app';
 import { insertHousehold } from '../dev/insert-household';
 import { createTestDatabase } from './sqlite';
 
-// expo-router's testing library replaces Reanimated with a mock that lacks the hooks of the charts.
-jest.dontMock('react-native-reanimated');
+/** The equivalent of Metro's `require.context`. expo-router's testing library would load Reanimated twice. */
+export const routeContext = Object.assign((path) => require(`../src/app/${path}`), {
+  keys: () => globSync('**/*.tsx', { cwd: 'src/app' }).map((path) => `./${path.replaceAll('\\', '/')}`),
+});
 
 const toPrefixPattern = (name) => (typeof name === 'string' ? new RegExp(`^${RegExp.escape(name)}`) : name);
 
@@ -19,7 +22,7 @@ export async function renderApp(household) {
   if (household) await insertHousehold(database, household);
   const App = createApp(
     { ...createPlatformDependencies(), clock, openConnection: async () => connection },
-    getMockContext('src/app'),
+    routeContext,
   );
   await render(<App />);
 

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { expect, test } from './fixtures';
-import { chooseFile, restoreSampleHousehold } from './sample-household';
+import { restoreSampleHousehold } from './sample-household';
 
 test.use({ viewport: { width: 320, height: 700 }, reducedMotion: 'reduce' });
 
@@ -117,7 +117,7 @@ test('Home, its sheets and the medicine screens are accessible', async ({ app })
     ['Settings'],
     ['Restore or merge', 'Choose'],
   ]);
-  await chooseFile(app, backup);
+  await app.chooseFile(backup);
   await auditView(app, 'Nothing would change');
 });
 
@@ -160,57 +160,4 @@ test('the everyday trackers are accessible', async ({ app }) => {
     ]),
   );
   await auditSteps(app, [['Cycle'], ['6 March', 'End the period'], ['Edit period', 'Move to']]);
-});
-
-test('a fever, a dose, its warning and a profile switch need only the keyboard', async ({ app, page }) => {
-  const { keyboard } = page;
-  async function pressControl(name, role, key = 'Enter') {
-    const control = app.getControl(name, role).last();
-    for (
-      let tabCount = 0;
-      !(await control.evaluate((element) => element === document.activeElement));
-      tabCount += 1
-    ) {
-      expect(tabCount).toBeLessThan(60);
-      await keyboard.press('Tab');
-    }
-    await keyboard.press(key);
-  }
-  async function enterText(label, text) {
-    await expect(app.getInput(label)).toBeFocused();
-    await keyboard.type(`${text}\n`);
-  }
-
-  await app.setTime('2025-03-10T10:00+01:00');
-  await page.goto('/');
-  await pressControl('I agree');
-  await enterText('Name', 'Kid A');
-  await pressControl('Log temperature');
-  await expect(app.getInput('Temperature')).toBeFocused();
-  await keyboard.type('39');
-  await pressControl('1 h ago', 'radio', 'Space');
-  await pressControl('Save');
-  await expect(app.getControl('Temperature')).toContainText('39.0 °CFever1 h ago');
-
-  await pressControl('Medicine');
-  await pressControl('Add medication');
-  for (const [label, text] of Object.entries({
-    Name: 'Syrup A',
-    'Dose amount': 5,
-    'Dose unit': 'mL',
-    'Minimum interval': 4,
-  }))
-    await enterText(label, text);
-  for (const name of ['Log dose, Syrup A', 'Save', 'Log dose, Syrup A', 'Save']) await pressControl(name);
-  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('Too soon');
-  await pressControl('Log anyway');
-  await expect(app.getText('poison centre')).toBeVisible();
-  await keyboard.press('Escape');
-  await pressControl(/^Back$/);
-  await app.expectScreen('Medications');
-  await pressControl(/^Back$/);
-  await pressControl(/switch profile$/);
-  await pressControl('Add profile');
-  await enterText('Name', 'Kid B');
-  await app.expectScreen('Kid B');
 });

@@ -45,6 +45,13 @@ export class AppPage {
     }
   }
 
+  async chooseFile(content) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tapControl(/Choose \w+ file/);
+    const file = { name: 'file', mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
+    await (await chooser).setFiles(file);
+  }
+
   /** Taps Save and waits until the form has closed. */
   async saveForm() {
     const form = await this.getControl('Save').elementHandle();

@@ -17,12 +17,6 @@ async function downloadBackup(app) {
   return readFile(await (await download).path());
 }
 
-async function chooseFile(app, buffer) {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.tapControl('Choose');
-  await (await chooser).setFiles({ name: 'backup', mimeType: 'application/octet-stream', buffer });
-}
-
 test('the prompt leads to an encrypted backup, which restores on first launch', async ({ app, page }) => {
   await app.completeOnboarding();
   await app.logTemperature(38.5);
@@ -49,9 +43,9 @@ test('the prompt leads to an encrypted backup, which restores on first launch', 
   await app.tapControl('I agree');
   await app.tapControl('Restore from a backup');
 
-  await chooseFile(app, Buffer.from('date,value\n'));
+  await app.chooseFile(Buffer.from('date,value\n'));
   await expect(app.getText('This file is not a Family Health Log backup.')).toBeVisible();
-  await chooseFile(app, backup);
+  await app.chooseFile(backup);
   await app.fillInputs({ Passphrase: 'a wrong passphrase' });
   await app.tapControl('Open backup');
   await expect(app.getText('This passphrase does not open the backup.')).toBeVisible();
@@ -83,7 +77,7 @@ test('two caregivers merge separately created records and see doses that are too
   await otherApp.page.close();
 
   await app.tapControl('Restore or merge');
-  await chooseFile(app, backup);
+  await app.chooseFile(backup);
   await expect(app.getControl('Merge')).toBeDisabled();
   await app.selectChip('Yes, Kid A');
   await app.selectChip('Yes, Syrup A');
@@ -98,7 +92,7 @@ test('two caregivers merge separately created records and see doses that are too
 
   await app.tapControl('Settings');
   await app.tapControl('Restore or merge');
-  await chooseFile(app, backup);
+  await app.chooseFile(backup);
   await expect(app.getText('Nothing would change')).toBeVisible();
 });
 
@@ -118,7 +112,7 @@ test('a backup brings back an entry that was deleted by mistake', async ({ app, 
 
   await app.tapControl('Settings');
   await app.tapControl('Restore or merge');
-  await chooseFile(app, backup);
+  await app.chooseFile(backup);
   await expect(app.getText('1 record in the backup stays deleted.')).toBeVisible();
   await expect(app.getText(/^38\.5 °C$/)).toBeVisible();
   await app.selectChip('Bring back');

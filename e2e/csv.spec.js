@@ -4,16 +4,6 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { expect, test } from './fixtures';
 
-async function chooseFile(app, file) {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.tapControl(/Choose (CSV|another) file/);
-  await (await chooser).setFiles(file);
-}
-
-function createFile(content) {
-  return { name: 'log.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
-}
-
 test.beforeEach(async ({ app }) => {
   await app.completeOnboarding();
   await app.tapControl('Settings');
@@ -21,7 +11,7 @@ test.beforeEach(async ({ app }) => {
 });
 
 test('imports a spreadsheet, exports it, and finds nothing new in the export', async ({ app, page }) => {
-  await chooseFile(app, 'test/fixtures/csv/spreadsheet-temperature.csv');
+  await app.chooseFile(await readFile('test/fixtures/csv/spreadsheet-temperature.csv'));
   await expect(app.getText('2 entries to add')).toBeVisible();
   await expect(app.scope).toContainText('Line 6Temp is “385”.');
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
@@ -44,13 +34,13 @@ test('imports a spreadsheet, exports it, and finds nothing new in the export', a
 
   await app.goBack();
   await app.tapControl('Import CSV');
-  await chooseFile(app, await download.path());
+  await app.chooseFile(await readFile(await download.path()));
   await expect(app.getText('2 entries already in the log')).toBeVisible();
   await expect(app.getControl('Import for')).toBeDisabled();
 });
 
 test('an unknown medication needs its rule before its doses are imported', async ({ app, page }) => {
-  await chooseFile(app, createFile('Date,Time,Medicine,Dose\n2025-03-10,9:00 AM,Pink syrup,5 ml'));
+  await app.chooseFile('Date,Time,Medicine,Dose\n2025-03-10,9:00 AM,Pink syrup,5 ml');
   await expect(app.getControl('Import for')).toBeDisabled();
   await app.tapControl('Add as a new medication');
   await expect(app.getInput('Name')).toHaveValue('Pink syrup');
@@ -67,10 +57,10 @@ test('an unknown medication needs its rule before its doses are imported', async
 });
 
 test('explains an unreadable file, and lets the user match columns and answer questions', async ({ app }) => {
-  await chooseFile(app, createFile([0x50, 0x4b, 0xff, 0xfe]));
+  await app.chooseFile([0x50, 0x4b, 0xff, 0xfe]);
   await expect(app.scope.getByRole('alert')).toContainText('not a CSV file in UTF-8');
 
-  await chooseFile(app, createFile('Date;Gewicht\n01/02/2025;22,5'));
+  await app.chooseFile('Date;Gewicht\n01/02/2025;22,5');
   await app.selectChip('Weight');
   await app.tapControl(/^Weight\s*Needed/);
   await app.tapControl('Gewicht');

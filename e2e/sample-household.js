@@ -10,12 +10,6 @@ const LOCALE = {
   usesMetricSystem: true,
 };
 
-export async function chooseFile(app, buffer) {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.tapControl('Choose');
-  await (await chooser).setFiles({ name: 'file', mimeType: 'application/octet-stream', buffer });
-}
-
 /** Installs the sample family through the restore screen. `editRows` can change it first. Returns the backup. */
 export async function restoreSampleHousehold(app, { entryCount = 500, editRows } = {}) {
   const household = generateHousehold({ seed: 1, entryCount, now: NOW, locale: LOCALE });
@@ -25,7 +19,7 @@ export async function restoreSampleHousehold(app, { entryCount = 500, editRows }
   await app.page.goto('/');
   await app.tapControl('I agree');
   await app.tapControl('Restore from a backup');
-  await chooseFile(app, backup);
+  await app.chooseFile(backup);
   await app.tapControl(/^Restore$/);
   await app.tapControl('Close');
   return backup;

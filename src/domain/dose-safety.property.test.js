@@ -38,7 +38,7 @@ describe.each([
   test.each(CLOCK_CHANGES)(
     'warns of every second dose and no first dose in %s around %s',
     (timeZone, date) => {
-      const { nextInteger } = createRandom(Date.parse(date) / HOUR_MS + times.length);
+      const { generateInteger } = createRandom(Date.parse(date) / HOUR_MS + times.length);
       const startDate = addDays(date, -7);
       const medication = createScheduledMedication({ times, startDate });
       const dueTimes = listDates({ startDate, endDate: addDays(date, 7) }).flatMap((day) =>
@@ -52,11 +52,11 @@ describe.each([
 
       dueTimes.slice(0, -1).forEach((dueAt, index) => {
         // Clamping makes the extremes of 45 minutes early and late common.
-        const givenAt = dueAt + Math.max(-45, Math.min(45, nextInteger(-70, 70))) * MINUTE_MS;
+        const givenAt = dueAt + Math.max(-45, Math.min(45, generateInteger(-70, 70))) * MINUTE_MS;
         expect(listCodes(givenAt)).toEqual([]);
         doseTimes.push(givenAt);
         const lastAt = dueTimes[index + 1] - HOUR_MS - 1;
-        for (const repeatedAt of [dueAt - HOUR_MS, givenAt, nextInteger(givenAt, lastAt), lastAt])
+        for (const repeatedAt of [dueAt - HOUR_MS, givenAt, generateInteger(givenAt, lastAt), lastAt])
           expect(listCodes(repeatedAt)).toContain('duplicateScheduledDose');
       });
     },

@@ -79,6 +79,24 @@ describe('deletions', () => {
     expect(plan.changes).toMatchObject({ savedTombstones: [], removedTombstoneIds: ['wc1'] });
   });
 
+  test('that are undone also bring back the medication of a dose', async () => {
+    const plan = await createPlan(['p1', 'm1', 'd1'], createDevice(['p1'], { m1: 2, d1: 2 }), {
+      ignoresFileDeletions: true,
+    });
+    expect(listChanges(plan)).toEqual(['', 'm1 d1', '']);
+  });
+
+  test("of a profile are undone with an edit later than each of its records' own", async () => {
+    const plan = await createPlan(
+      createDevice(['p2'], { p1: 2 }),
+      ['p1', createRecord('w1', { updatedAt: now + 5 })],
+      {
+        restoresLocalDeletions: true,
+      },
+    );
+    expect(plan.added.get('water')).toMatchObject([{ updatedAt: now + 6 }]);
+  });
+
   test("remove a profile's records, and bring back a medication that has a new dose", async () => {
     const plan = await createPlan(
       createDevice(['p1', 'p2', 'm2', 'w2'], { m1: 2 }),
@@ -103,6 +121,17 @@ test.each([
     expect(changes.settings).toMatchObject({ ...expected, termsAcceptedAt: 7 });
   },
 );
+
+test.each([
+  ['nothing new', ['p1', 'w1'], {}, false],
+  ['a new entry', ['p1', 'wb1'], {}, true],
+  ['a later edit', ['p1', createRecord('w1', { updatedAt: 2 })], {}, true],
+  ['a deletion', createDevice(['p1'], { w1: 2 }), {}, true],
+  ['a later setting', createDevice(['p1'], {}, { tempUnit: 'F', updatedAt: 2 }), {}, true],
+  ['a matched profile', ['p2'], { answers: { p2: 'p1' } }, true],
+])('hasChanges for a file with %s', async (_name, file, choices, expected) => {
+  expect((await createPlan(['p1', 'w1'], file, choices)).hasChanges).toBe(expected);
+});
 
 describe('matching', () => {
   const answers = { p2: 'p1', m2: 'm1' };
@@ -142,6 +171,38 @@ describe('matching', () => {
       [...fileProfiles, createRecord('w2', { profileId: 'p1', updatedAt })],
     );
     expect(plan.matching.aliases.size).toBe(0);
+  });
+
+  test('the active profile follows its match, and the new entries are listed', async () => {
+    const plan = await createPlan(createDevice(['p2'], {}, { activeProfileId: 'p2' }), ['p1', 'w1'], {
+      answers: { p1: 'p2' },
+    });
+    expect([plan.changes.settings.activeProfileId, formatIds(plan.added)]).toEqual(['p1', 'w1']);
+  });
+
+  test('a dose follows its medication to the profile that another device matched it with', async () => {
+    const { changes } = await createPlan(
+      ['p1', 'p2', 'm1', 'd1'],
+      ['p1', 'p2', createRecord('m1', { profileId: 'p2', updatedAt: 5 })],
+    );
+    expect(changes.updated.get('doses')).toMatchObject([{ id: 'd1', profileId: 'p2', updatedAt: 2 }]);
+  });
+
+  test('medications stay apart if a dose differs and this device has both', async () => {
+    const plan = await createPlan(
+      ['p1', 'm1', 'mb1', 'd1'],
+      ['p1', 'mb1', createRecord('d1', { medicationId: 'mb1' })],
+    );
+    expect(plan.matching.aliases.size).toBe(0);
+  });
+
+  test("the file's details are kept if this device has the later edit", async () => {
+    const { changes } = await createPlan(
+      [createRecord('p1', { updatedAt: 5 })],
+      [createRecord('p2', { allergies: 'Egg' })],
+      { answers },
+    );
+    expect(changes.updated.get('profiles')).toMatchObject([{ allergies: 'Egg' }]);
   });
 
   const profileFields = {

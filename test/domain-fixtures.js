@@ -61,8 +61,8 @@ export function createDoseCheckInput(medications, doses, candidate, overrides) {
 
 export function createRandom(seed) {
   const generator = xoroshiro128plus(seed);
-  const nextInteger = (min, max) => uniformInt(generator, min, max);
-  return { nextInteger, pickItem: (items) => items[nextInteger(0, items.length - 1)] };
+  const generateInteger = (min, max) => uniformInt(generator, min, max);
+  return { generateInteger, pickItem: (items) => items[generateInteger(0, items.length - 1)] };
 }
 
 /** Pairs of a time zone and a date on which its clocks change: by an hour, by 30 minutes, and at midnight. */

@@ -69,9 +69,9 @@ export class AppStore {
 
   /** Commits `changes`, or adds them to `transaction` if one is given. */
   saveDeviceState(changes: Partial<DeviceState>, transaction?: Transaction): Promise<void> {
-    const write = (target: Transaction): Promise<void> =>
+    const writeChanges = (target: Transaction): Promise<void> =>
       saveDeviceState(target, this.snapshot.settings, changes);
-    return transaction ? write(transaction) : this.database.commitTransaction(write);
+    return transaction ? writeChanges(transaction) : this.database.commitTransaction(writeChanges);
   }
 
   private reloadHousehold(): void {

@@ -51,22 +51,22 @@ const instant = fc.oneof(
 const createInteger = (min, max) => fc.integer({ min, max });
 const createOption = (values) => fc.constantFrom(null, ...values);
 
-/** Each generates what a form can save at `time` in `zone`. `draw` takes a value from an arbitrary. */
+/** Each generates what a form can save at `time` in `zone`. `generateValue` takes a value from an arbitrary. */
 const FIELD_GENERATORS = {
-  temperature(draw, time) {
-    const tenths = draw(fc.oneof(createInteger(300, 450), createInteger(860, 1130)));
+  temperature(generateValue, time) {
+    const tenths = generateValue(fc.oneof(createInteger(300, 450), createInteger(860, 1130)));
     const enteredUnit = tenths > 450 ? 'F' : 'C';
-    const site = draw(createOption(TEMPERATURE_SITES));
+    const site = generateValue(createOption(TEMPERATURE_SITES));
     return {
       valueC: toCelsius(tenths / 10, enteredUnit),
       enteredUnit,
       site,
       takenAt: time,
-      note: draw(note),
+      note: generateValue(note),
     };
   },
-  weight: (draw, time, zone) => ({
-    ...draw(
+  weight: (generateValue, time, zone) => ({
+    ...generateValue(
       fc.oneof(
         createInteger(500, 500_000).map((grams) => ({ valueKg: grams / 1000, enteredUnit: 'kg' })),
         createInteger(111, 110_231).map((value) => ({
@@ -80,46 +80,48 @@ const FIELD_GENERATORS = {
       ),
     ),
     measuredOn: toLocalDate(time, zone),
-    note: draw(note),
+    note: generateValue(note),
   }),
-  water: (draw, time, zone) => ({
-    amountMl: draw(createInteger(1, 5000)),
+  water: (generateValue, time, zone) => ({
+    amountMl: generateValue(createInteger(1, 5000)),
     loggedAt: time,
     localDate: toLocalDate(time, zone),
   }),
-  calories: (draw, time, zone) => ({
-    mealType: draw(fc.constantFrom(...MEAL_TYPES)),
-    description: draw(note) ?? '',
-    calories: draw(createInteger(0, 10_000)),
+  calories: (generateValue, time, zone) => ({
+    mealType: generateValue(fc.constantFrom(...MEAL_TYPES)),
+    description: generateValue(note) ?? '',
+    calories: generateValue(createInteger(0, 10_000)),
     eatenAt: time,
     localDate: toLocalDate(time, zone),
   }),
-  sleep(draw, time, zone) {
-    const range = { startAt: time, endAt: time + draw(createInteger(1, DAY_MS)) };
-    return { ...range, ...getSleepDates(range, zone), quality: draw(createOption([1, 3, 5])) };
+  sleep(generateValue, time, zone) {
+    const range = { startAt: time, endAt: time + generateValue(createInteger(1, DAY_MS)) };
+    return { ...range, ...getSleepDates(range, zone), quality: generateValue(createOption([1, 3, 5])) };
   },
-  gym: (draw, time, zone) => ({
+  gym: (generateValue, time, zone) => ({
     date: toLocalDate(time, zone),
-    activity: draw(label),
-    durationMin: draw(createInteger(1, 600)),
-    note: draw(note),
+    activity: generateValue(label),
+    durationMin: generateValue(createInteger(1, 600)),
+    note: generateValue(note),
   }),
-  cycle(draw, time, zone) {
+  cycle(generateValue, time, zone) {
     const startDate = toLocalDate(time, zone);
     return {
       startDate,
-      endDate: draw(createOption([startDate, addDays(startDate, 2)])),
-      flow: draw(createOption(FLOWS)),
+      endDate: generateValue(createOption([startDate, addDays(startDate, 2)])),
+      flow: generateValue(createOption(FLOWS)),
     };
   },
-  symptoms: (draw, time) => ({
-    ...parseSymptomNames(splitList(`${draw(fc.constantFrom('Cough,Wet nappy', '=x'))},${draw(label)}`)),
+  symptoms: (generateValue, time) => ({
+    ...parseSymptomNames(
+      splitList(`${generateValue(fc.constantFrom('Cough,Wet nappy', '=x'))},${generateValue(label)}`),
+    ),
     observedAt: time,
-    note: draw(note),
+    note: generateValue(note),
   }),
-  doses(draw, time) {
-    const [amount, unit] = [draw(createInteger(1, 2_000_000)) / 1000, draw(label)];
-    const warningReason = draw(
+  doses(generateValue, time) {
+    const [amount, unit] = [generateValue(createInteger(1, 2_000_000)) / 1000, generateValue(label)];
+    const warningReason = generateValue(
       createOption([[{ code: 'doseAmountExceeded', amount, savedAmount: 5, unit }]]),
     );
     return {
@@ -129,33 +131,42 @@ const FIELD_GENERATORS = {
       unit,
       overrideWarning: warningReason !== null,
       warningReason,
-      note: draw(note),
+      note: generateValue(note),
     };
   },
 };
 
 async function generateExport(trackerId, generator) {
-  const draw = (arbitrary) => generator(() => arbitrary);
+  const generateValue = (arbitrary) => generator(() => arbitrary);
   const { csvFormat } = await loadTracker(trackerId);
-  const firstTime = draw(instant);
+  const firstTime = generateValue(instant);
   const entries = [0, 5].map((dayCount) =>
-    FIELD_GENERATORS[trackerId](draw, firstTime + dayCount * DAY_MS, draw(timeZone)),
+    FIELD_GENERATORS[trackerId](generateValue, firstTime + dayCount * DAY_MS, generateValue(timeZone)),
   );
-  const context = { timeZone: draw(timeZone), medications: MEDICATIONS, personName: draw(label) };
+  const context = {
+    timeZone: generateValue(timeZone),
+    medications: MEDICATIONS,
+    personName: generateValue(label),
+  };
   const text = Buffer.concat(await encodeCsv(csvFormat, entries, context, UNOBSERVED_JOB)).toString();
-  return { draw, entries, text };
+  return { generateValue, entries, text };
 }
 
 describe.each(Object.keys(FIELD_GENERATORS))('%s', (trackerId) => {
   test('export then import is the identity, across time zones, and no cell starts a formula', () =>
     fc.assert(
       fc.asyncProperty(fc.gen(), async (generator) => {
-        const { draw, entries, text } = await generateExport(trackerId, generator);
+        const { generateValue, entries, text } = await generateExport(trackerId, generator);
         expect(text).toMatch(/^\ufeff/);
         expect(text.replace(/"[^"]*"/g, (field) => field.replaceAll(',', 'x'))).not.toMatch(
           /[,;\t\r\n][" ]*[=+\-@]/,
         );
-        const { fields, rejected } = await parseCsv(trackerId, text, {}, { timeZone: draw(timeZone) });
+        const { fields, rejected } = await parseCsv(
+          trackerId,
+          text,
+          {},
+          { timeZone: generateValue(timeZone) },
+        );
         expect({ fields, rejected }).toEqual({ fields: entries, rejected: [] });
       }),
       { seed: SEED, numRuns: 60 },
@@ -164,13 +175,13 @@ describe.each(Object.keys(FIELD_GENERATORS))('%s', (trackerId) => {
   test('a corrupted file yields only valid entries, and accounts for each row once', () =>
     fc.assert(
       fc.asyncProperty(fc.gen(), async (generator) => {
-        const { draw, text } = await generateExport(trackerId, generator);
+        const { generateValue, text } = await generateExport(trackerId, generator);
         const insertion = fc.oneof(
           rawText,
           fc.string({ unit: 'binary', maxLength: 2 }),
           fc.nat().map(String),
         );
-        const edits = draw(
+        const edits = generateValue(
           fc.array(fc.tuple(fc.noBias(fc.nat(text.length)), fc.nat(8), insertion), { maxLength: 4 }),
         );
         const corruptedText = edits.reduce(
@@ -185,7 +196,7 @@ describe.each(Object.keys(FIELD_GENERATORS))('%s', (trackerId) => {
         let plan = await planRequest(request);
         while (plan.questions.some(({ answer }) => answer === undefined)) {
           for (const { id, choices } of plan.questions)
-            request.answers[id] ??= draw(fc.constantFrom(...choices)).value;
+            request.answers[id] ??= generateValue(fc.constantFrom(...choices)).value;
           plan = await planRequest(request);
         }
         fc.pre(plan.missingColumns.length === 0);

@@ -1,4 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { use, type ReactElement } from 'react';
 
 import type { Action } from './button';
@@ -23,7 +24,7 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.xs,
+    gap: SPACE.sm,
     maxWidth: '100%',
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
@@ -32,7 +33,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.rule,
     backgroundColor: colors.surface,
   },
-  stretched: { flexGrow: 1 },
+  stretched: { flexGrow: 1, paddingHorizontal: SPACE.sm },
 }));
 
 export function Chip({
@@ -53,7 +54,13 @@ export function Chip({
       onPress={onPress}
       style={[styles.chip, isSelected && fill, isStretched && styles.stretched]}
     >
-      {role === 'checkbox' && <Icon glyph={Check} size={16} color={isSelected ? 'inverse' : 'rule'} />}
+      {role === 'checkbox' && (
+        <Icon
+          glyph={isSelected ? SquareCheck : Square}
+          size={18}
+          color={isSelected ? 'inverse' : 'outline'}
+        />
+      )}
       <Text color={isSelected ? 'inverse' : accent}>{label}</Text>
     </Touchable>
   );
@@ -127,6 +134,7 @@ export function MultipleChoiceGroup<T>({
           role="checkbox"
           label={choice.label}
           isSelected={value.includes(choice.value)}
+          isStretched
           onPress={() => toggleValue(choice.value)}
         />
       ))}

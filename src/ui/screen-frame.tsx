@@ -1,6 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonMessages } from '@/i18n/messages/common';
@@ -50,7 +50,15 @@ const useStyles = createStyles((colors) => ({
   footerBand: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.rule },
   footer: { paddingHorizontal: SPACE.lg, gap: SPACE.sm },
   footerWithAction: { paddingVertical: SPACE.md },
+  toastWithoutAction: { marginVertical: SPACE.md },
 }));
+
+/** In a narrower window, a title in large text needs the avatar's space. */
+const MIN_WIDTH_WITH_AVATAR = 350;
+
+function HeaderAvatar({ owner }: { owner: Owner }): ReactElement | null {
+  return useWindowDimensions().width < MIN_WIDTH_WITH_AVATAR ? null : <Avatar owner={owner} />;
+}
 
 /** The frame of every screen. It owns the safe areas, the keyboard inset and the column width. */
 export function ScreenFrame({
@@ -94,7 +102,7 @@ export function ScreenFrame({
                     </Text>
                   )}
                 </Column>
-                {owner && <Avatar owner={owner} />}
+                {owner && <HeaderAvatar owner={owner} />}
               </>
             )}
           </View>
@@ -112,7 +120,7 @@ export function ScreenFrame({
         )}
         <View style={[!!footer && styles.footerBand, { paddingBottom: insets.bottom }]}>
           <View style={[columnStyles.normal, styles.footer, !!footer && styles.footerWithAction]}>
-            <ToastBar />
+            <ToastBar style={!footer && styles.toastWithoutAction} />
             {footer}
           </View>
         </View>

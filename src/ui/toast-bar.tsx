@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { use, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import { commonMessages } from '@/i18n/messages/common';
 
@@ -13,18 +13,20 @@ import { useFillColor } from './theme';
 import { RADIUS, SPACE } from './tokens';
 import { useAnnouncement } from './use-announcement';
 
+type ToastBarProps = Pick<ViewProps, 'style'>;
+
 const styles = StyleSheet.create({
   toast: { paddingLeft: SPACE.md, paddingVertical: SPACE.xs, borderRadius: RADIUS },
 });
 
-function FocusedToast({ message, isError, action }: Toast): ReactElement | null {
+function FocusedToast({ message, isError, action, style }: Toast & ToastBarProps): ReactElement | null {
   const isFocused = useIsFocused();
   const { showToast } = useFeedback();
   const fill = useFillColor(isError ? 'dangerTint' : 'pressed');
   useAnnouncement(isFocused ? message : undefined);
   if (!isFocused) return null;
   return (
-    <Row gap="xs" style={[styles.toast, fill]}>
+    <Row gap="xs" style={[styles.toast, fill, style]}>
       <Row isWrapping basis={0}>
         <Column basis={140}>
           <Text role="alert" color={isError ? 'danger' : 'ink'} numberOfLines={3}>
@@ -47,7 +49,7 @@ function FocusedToast({ message, isError, action }: Toast): ReactElement | null 
 }
 
 /** Shows the current toast in the footer of the focused screen, where it covers nothing. */
-export function ToastBar(): ReactElement | undefined {
+export function ToastBar(props: ToastBarProps): ReactElement | undefined {
   const toast = use(ToastContext);
-  return toast && <FocusedToast {...toast} />;
+  return toast && <FocusedToast {...toast} {...props} />;
 }

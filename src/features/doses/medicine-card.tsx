@@ -51,7 +51,7 @@ function MedicineCard({
       </Touchable>
       <Row isWrapping style={styles.statuses}>
         {statuses.map((status) => (
-          <Column key={status.medication.id} basis={330}>
+          <Column key={status.medication.id} basis={350}>
             <MedicationStatusSection context={context} status={status} />
           </Column>
         ))}

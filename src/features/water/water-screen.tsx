@@ -51,7 +51,7 @@ export function WaterScreen(props: TrackerProps): ReactElement {
             <Row isWrapping gap="lg">
               <ProgressRing {...progress} />
               <Column basis={180}>
-                <Headline {...headline} />
+                <Headline variant="value" {...headline} />
               </Column>
             </Row>
             <DailyTotalsChart

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumOptions } from './scripts/chromium';
@@ -8,7 +10,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
-  workers: '100%',
+  workers: Math.min(availableParallelism(), 6),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -44,3 +44,23 @@ test('a database from a newer release is left untouched', async ({ app, page }) 
   await app.expectScreen('This version is too old for your records');
   expect((await readDatabaseFile(page)).bytes.equals(expectedBytes)).toBe(true);
 });
+
+test('a restart shows the answer in every frame from its first, and Home then responds', async ({
+  app,
+  page,
+}) => {
+  await app.completeOnboarding();
+  await app.addMedication();
+  await app.logDose();
+  await page.addInitScript(() => {
+    window.answerCounts = [];
+    requestAnimationFrame(function countAnswers() {
+      window.answerCounts.push(document.body?.textContent.match(/Next safe dose in 4 h/g)?.length ?? 0);
+      requestAnimationFrame(countAnswers);
+    });
+  });
+  await page.reload();
+  await app.openDoseForm();
+  await app.goBack();
+  expect(await page.evaluate(() => window.answerCounts.join(''))).toMatch(/^0*[12]+$/);
+});

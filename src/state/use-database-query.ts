@@ -31,7 +31,8 @@ export function useDatabaseQuery<T>(
   const [attempt, retryQuery] = useReducer((count: number) => count + 1, 0);
 
   useLayoutEffect(() => {
-    let latestRun: object | undefined;
+    let runCount = 0;
+    let publishedRunNumber = 0;
     let lastState: QueryState<T> | undefined;
     // The cache is keyed by function, so each value of `trigger` gets a function of its own.
     const cachedQuery = computed((): Query<T> => {
@@ -39,13 +40,17 @@ export function useDatabaseQuery<T>(
       return query.bind(undefined);
     });
     const runQuery = (): void => {
-      const run = (latestRun = { query: cachedQuery.get() });
+      const currentQuery = cachedQuery.get();
+      const runNumber = (runCount += 1);
+      // A run is published even if a later one is pending, so rapid commits cannot starve the screen.
       const publishState = (nextState: QueryState<T>): void => {
-        if (run === latestRun && !compareStructural(lastState, nextState)) setState((lastState = nextState));
+        if (runNumber < publishedRunNumber) return;
+        publishedRunNumber = runNumber;
+        if (!compareStructural(lastState, nextState)) setState((lastState = nextState));
       };
       database
         .runQuery(async (_db, runCached) =>
-          publishState({ status: 'ready', data: await runCached(run.query) }),
+          publishState({ status: 'ready', data: await runCached(currentQuery) }),
         )
         .catch((error: unknown) => {
           console.error('Query failed', error);
@@ -55,12 +60,10 @@ export function useDatabaseQuery<T>(
     const disposeReaction = reaction(
       () => [isLive && database.databaseRevision, cachedQuery.get()],
       runQuery,
-      {
-        fireImmediately: true,
-      },
+      { fireImmediately: true },
     );
     return () => {
-      latestRun = undefined;
+      publishedRunNumber = Infinity;
       disposeReaction();
     };
     // eslint-disable-next-line react-hooks/exhaustive-deps -- `dependencies` is checked at each call site.

@@ -33,6 +33,8 @@ export class AppPage {
   async tapControl(name, role = 'button') {
     this.tapCount += 1;
     await this.getControl(name, role).last().click();
+    // Navigation renders in later tasks. A background task runs after them, so no query finds the old screen.
+    await this.page.evaluate(() => window.scheduler.postTask(() => undefined, { priority: 'background' }));
   }
 
   selectChip(name) {

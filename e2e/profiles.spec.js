@@ -44,6 +44,7 @@ test('acceptance 10: deleting a profile erases its entries and activates another
   expect((await readDatabaseFile(page)).bytes.includes('Kid A')).toBe(false);
 
   await deleteActiveProfile();
+  await app.expectScreen('Create profile');
   await app.submitProfile({ name: 'Kid C' });
 });
 

@@ -1,3 +1,4 @@
+import { calculateSum } from '@/domain/math';
 import { MEDICATIONS, PROFILES } from '@/domain/snapshot';
 import type { Instant } from '@/domain/time';
 import { BackupWriter } from '@/serialization/backup/backup-writer';
@@ -24,7 +25,7 @@ const COLLECTION_NAMES: Record<TableName, string> = {
 export function createSampleBackup({ settings, rows }: SampleHousehold, createdAt: Instant): Buffer {
   const writer = new BackupWriter({
     createdAt,
-    recordCount: Object.values(rows).reduce((count, tableRows) => count + tableRows.length, 0),
+    recordCount: calculateSum(Object.values(rows).map(({ length }) => length)),
     settings: { ...settings, lastBackupAt: createdAt },
   });
   for (const [name, tableRows] of Object.entries(rows))

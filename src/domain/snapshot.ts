@@ -1,5 +1,6 @@
 import type { DoseEntry } from './dose';
 import type { Job } from './job';
+import { calculateSum } from './math';
 import type { Medication } from './medication';
 import type { Profile } from './profile';
 import type { StoredRecord } from './record';
@@ -84,7 +85,7 @@ export function appendRecord(lists: RecordLists, collection: string, record: Sna
 }
 
 export function countRecords(lists: RecordLists): number {
-  return [...lists.values()].reduce((count, records) => count + records.length, 0);
+  return calculateSum([...lists.values()].map(({ length }) => length));
 }
 
 /** Calls `visitRecord` for profiles, then medications, then entries, yielding to `job` at intervals. */
@@ -93,7 +94,7 @@ export async function visitRecords(
   job: Job,
   visitRecord: (record: SnapshotRecord, collection: string) => void,
 ): Promise<void> {
-  const totalCount = [...collections.values()].reduce((count, records) => count + records.size, 0);
+  const totalCount = calculateSum([...collections.values()].map(({ size }) => size));
   let visitedCount = 0;
   for (const [collection, records] of collections) {
     for (const record of records.values()) {

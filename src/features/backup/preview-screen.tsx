@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { calculateSum } from '@/domain/math';
 import type { RestoreChoices } from '@/domain/restore-plan';
 import { countRecords } from '@/domain/snapshot';
 import { restoreMessages as messages } from '@/i18n/messages/backup-restore';
@@ -61,7 +62,7 @@ export function PreviewScreen({
   const { formatter } = snapshot;
   const context: PreviewContext = { ...snapshot, trackers, profiles, medications };
 
-  const entryCount = trackers.reduce((count, { id }) => count + (plan.added.get(id)?.length ?? 0), 0);
+  const entryCount = calculateSum(trackers.map(({ id }) => plan.added.get(id)?.length ?? 0));
   const deletionCount = choices.ignoresFileDeletions ? 0 : countRecords(plan.fileDeletions);
   const hasOpenQuestion = [...matching.profileQuestions, ...matching.medicationQuestions].some(
     ({ answer }) => answer === undefined,

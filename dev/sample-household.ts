@@ -22,6 +22,15 @@ interface SampleOptions {
   locale: DeviceLocale;
 }
 
+/** The device locale of the tests, the benchmark and the screenshots. */
+export const SAMPLE_LOCALE: DeviceLocale = {
+  languageTag: 'en-GB',
+  timeZone: 'Europe/Berlin',
+  uses24HourClock: true,
+  tempUnit: 'C',
+  usesMetricSystem: true,
+};
+
 const MEMBERS = [
   {
     name: 'Mia',

@@ -1,18 +1,11 @@
 import { createSampleBackup } from '../dev/sample-backup';
-import { generateHousehold } from '../dev/sample-household';
+import { generateHousehold, SAMPLE_LOCALE } from '../dev/sample-household';
 
 const NOW = Date.parse('2025-03-10T16:20+01:00');
-const LOCALE = {
-  languageTag: 'en-GB',
-  timeZone: 'Europe/Berlin',
-  uses24HourClock: true,
-  tempUnit: 'C',
-  usesMetricSystem: true,
-};
 
 /** Installs the sample family through the restore screen. `editRows` can change it first. Returns the backup. */
 export async function restoreSampleHousehold(app, { entryCount = 500, editRows } = {}) {
-  const household = generateHousehold({ seed: 1, entryCount, now: NOW, locale: LOCALE });
+  const household = generateHousehold({ seed: 1, entryCount, now: NOW, locale: SAMPLE_LOCALE });
   editRows?.(household.rows);
   const backup = createSampleBackup(household, NOW);
   await app.setTime(NOW);

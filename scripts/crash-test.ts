@@ -9,7 +9,7 @@ import { parseArgs } from 'node:util';
 import { chromium, type Locator, type Page } from '@playwright/test';
 
 import { createSampleBackup } from '../dev/sample-backup';
-import { generateHousehold } from '../dev/sample-household';
+import { generateHousehold, SAMPLE_LOCALE } from '../dev/sample-household';
 import { getChromiumOptions } from './chromium';
 import { startStaticServer } from './static-server.mjs';
 
@@ -89,13 +89,7 @@ async function openPreview(page: Page, buffer: Buffer): Promise<void> {
 
 /** After each kill, the preview of the same file must offer either all of its entries or none. */
 async function killWhileRestoring(origin: string, directory: string): Promise<void> {
-  const locale = {
-    languageTag: 'en-GB',
-    timeZone: 'UTC',
-    uses24HourClock: true,
-    tempUnit: 'C',
-    usesMetricSystem: true,
-  } as const;
+  const locale = { ...SAMPLE_LOCALE, timeZone: 'UTC' };
   const household = generateHousehold({
     seed: 1,
     entryCount: RESTORED_ENTRY_COUNT,

@@ -6,13 +6,7 @@ import { SettableClock } from '../dev/settable-clock';
 
 /** Monday 10 March 2025, 10:00 in Berlin. */
 export const TEST_NOW = Date.parse('2025-03-10T10:00+01:00');
-export const TEST_LOCALE = {
-  languageTag: 'en-GB',
-  timeZone: 'Europe/Berlin',
-  uses24HourClock: true,
-  tempUnit: 'C',
-  usesMetricSystem: true,
-};
+export { SAMPLE_LOCALE as TEST_LOCALE } from '../dev/sample-household';
 
 /** A `DatabaseConnection` over Node's SQLite. `onStatement` sees each statement first, and can throw to fail it. */
 export function createConnection(path = ':memory:') {
